@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    // `*.test.ts` runs here, `*.jest.ts(x)` under React Native's preset, `*.spec.ts` in Chromium.
+    include: ['{apps,services,packages,dev,test}/**/*.test.ts'],
+    exclude: ['**/node_modules/**', 'test/cluster/**'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 30_000, interval: 20 } },
+  },
+});
