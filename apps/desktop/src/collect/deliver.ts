@@ -1,0 +1,85 @@
+import { rename, rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { isRefusal } from '@sitecairn/api-client';
+import { dayOf, type RelayItem } from '@sitecairn/contracts';
+import { hashFile, makeFolder } from '../folder/disk';
+import { MEDIA_FOLDER, type ProjectFolder, RECORDS_FOLDER, workFolderOf } from '../folder/layout';
+import type { Ledger } from '../folder/ledger';
+import type { FolderLock } from '../folder/lock';
+import { findPlacement } from '../folder/placement';
+import { type DeliveryRecord, writeEntry } from '../folder/records';
+import { Problem } from '../problems';
+import { download } from './download';
+import type { Run } from './options';
+
+interface Destination {
+  project: ProjectFolder;
+  ledger: Ledger;
+  lock: FolderLock;
+}
+
+function recordOf(
+  { account, clock }: Run,
+  project: ProjectFolder,
+  item: RelayItem,
+): DeliveryRecord {
+  return {
+    version: 1,
+    capture: item.capture,
+    account: { id: account.id, email: account.email },
+    project: { id: project.id, name: project.name },
+    stagedAt: item.createdAt,
+    receivedAt: new Date(clock.now()).toISOString(),
+  };
+}
+
+/**
+ * One attempt at one capture. The receipt deletes the relay's copy, so it comes last, and every step
+ * before it takes up whatever a killed attempt left. Resolves to the saved file's path.
+ */
+export async function deliver(
+  run: Run,
+  { project, ledger, lock }: Destination,
+  item: RelayItem,
+  onProgress: (receivedBytes: number) => void,
+): Promise<string> {
+  const { capture } = item;
+  const { signal } = run;
+  const day = dayOf(capture.capturedAt);
+  const dayFolder = join(project.folder, MEDIA_FOLDER, day);
+  const workPath = join(workFolderOf(project), capture.captureId);
+  const partPath = `${workPath}.part`;
+  const report = (sha256: string): Promise<void> =>
+    run.api.confirmReceipt(item.key, sha256, { signal, timeout: run.stallMs });
+
+  let placement = await findPlacement(dayFolder, capture, signal);
+  if (!placement.isSaved) {
+    await download(run, item, partPath, onProgress);
+    const sha256 = await hashFile(partPath, capture.sizeBytes, signal);
+    if (sha256 !== capture.sha256) {
+      await rm(partPath, { force: true });
+      // The server refuses this digest and checks its own copy. If that is bad, the phone resends.
+      await report(sha256).catch((error: unknown) => {
+        if (!isRefusal(error, 'integrity')) throw error;
+      });
+      throw new Problem('integrity', 'The download did not match its digest and was discarded.');
+    }
+    // A download can take hours, and someone may have used the name meanwhile.
+    placement = await findPlacement(dayFolder, capture, signal);
+  }
+
+  const path = join(dayFolder, placement.fileName);
+  await lock.assertHeld();
+  for (const folder of [dirname(dayFolder), dayFolder, join(dayFolder, RECORDS_FOLDER)]) {
+    await makeFolder(folder);
+  }
+  if (!placement.isSaved) await rename(partPath, path);
+  const record = recordOf(run, project, item);
+  const entry =
+    placement.entry ??
+    (await writeEntry(dayFolder, placement.fileName, record, `${workPath}.draft`));
+  await ledger.commit(day, entry);
+  await lock.assertHeld();
+  await report(capture.sha256);
+  return path;
+}

@@ -1,0 +1,93 @@
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import pLimit from 'p-limit';
+import { Problem, problemOf } from '../problems';
+import { checksumsFormat } from './checksums';
+import { createDayList, type DayList } from './day-list';
+import { flushFolder, ifPresent } from './disk';
+import { indexFormat } from './index-sheet';
+import {
+  DAY_NAME,
+  INDEX_FILE,
+  MEDIA_FOLDER,
+  type ProjectFolder,
+  RECORDS_FOLDER,
+  workFolderOf,
+} from './layout';
+import type { Entry } from './records';
+
+/** The lists of every day of one project. Whoever writes through it holds the folder's lock. */
+export interface Ledger {
+  /** Resolves once the entries are listed, and they and their files would survive a power cut. */
+  commit(day: string, ...entries: Entry[]): Promise<void>;
+  /** The days whose lists are not as this process left them. */
+  changedDays(): Promise<string[]>;
+}
+
+interface Day {
+  index: DayList;
+  checksums: DayList;
+  /** Entries that arrive during one write share the next, and its flushes. */
+  nextWrite: { entries: Entry[]; done: Promise<void> } | null;
+}
+
+export function createLedger(project: ProjectFolder, warn: (problem: Problem) => void): Ledger {
+  const mediaFolder = join(project.folder, MEDIA_FOLDER);
+  const draftPath = join(workFolderOf(project), 'list.draft');
+  const days = new Map<string, Day>();
+  const inTurn = pLimit(1);
+
+  function dayNamed(name: string): Day {
+    const day = days.get(name) ?? {
+      index: createDayList(join(mediaFolder, name), indexFormat, draftPath),
+      checksums: createDayList(join(mediaFolder, name), checksumsFormat, draftPath),
+      nextWrite: null,
+    };
+    days.set(name, day);
+    return day;
+  }
+
+  async function write(name: string, entries: Entry[]): Promise<void> {
+    const day = dayNamed(name);
+    const dayFolder = join(mediaFolder, name);
+    day.nextWrite = null;
+    try {
+      await day.index.update(entries);
+    } catch (error) {
+      if (problemOf(error).code === 'disk_full') throw error;
+      // Excel locks the file while it is open. Its rows come from the records, so they can wait.
+      warn(
+        new Problem(
+          'index_locked',
+          `${join(dayFolder, INDEX_FILE)} is open in another program or read-only. ` +
+            'Delivery goes on, and its rows are added once it can be written.',
+        ),
+      );
+    }
+    await day.checksums.update(entries);
+    if (entries.length === 0) return;
+    const folders = [join(dayFolder, RECORDS_FOLDER), dayFolder, mediaFolder, project.folder];
+    await Promise.all(folders.map(flushFolder));
+  }
+
+  return {
+    commit(name, ...added) {
+      const day = dayNamed(name);
+      if (!day.nextWrite) {
+        const entries: Entry[] = [];
+        day.nextWrite = { entries, done: inTurn(write, name, entries) };
+      }
+      day.nextWrite.entries.push(...added);
+      return day.nextWrite.done;
+    },
+    async changedDays() {
+      const changed: string[] = [];
+      for (const name of (await ifPresent(readdir(mediaFolder))) ?? []) {
+        if (!DAY_NAME.test(name)) continue;
+        const { index, checksums } = dayNamed(name);
+        if ((await index.hasChanged()) || (await checksums.hasChanged())) changed.push(name);
+      }
+      return changed;
+    },
+  };
+}
