@@ -11,7 +11,8 @@ await build({
   target: 'node20',
   minifyWhitespace: true,
   minifySyntax: true,
-  // The CommonJS libraries in the bundle load Node's own modules with `require`.
+  // The CommonJS libraries in the bundle need these two, which an ES module lacks.
+  define: { __filename: 'import.meta.filename' },
   banner: {
     js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
   },
