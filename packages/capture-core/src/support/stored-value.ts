@@ -1,0 +1,43 @@
+import type { z } from 'zod';
+import type { RecordStore } from '../ports';
+import { createLive, type Live } from './live';
+import { decodeStored, encodeStored } from './stored-format';
+import { createTurns } from './turns';
+
+/** A place for one text. */
+interface Slot {
+  read(): Promise<string | null | undefined>;
+  write(text: string): Promise<void>;
+}
+
+export interface StoredValue<T> extends Live<T> {
+  /** The change shows only once it is stored. */
+  update(change: (current: T) => T): Promise<void>;
+}
+
+export function recordSlot(records: RecordStore, key: string): Slot {
+  return {
+    read: async () => (await records.getMany([key]))[0],
+    write: (text) => records.set(key, text),
+  };
+}
+
+export async function openStoredValue<T>(
+  slot: Slot,
+  schema: z.ZodType<T>,
+  initial: T,
+): Promise<StoredValue<T>> {
+  const { set, ...value } = createLive(decodeStored(schema, await slot.read()) ?? initial);
+  const inTurn = createTurns();
+  return {
+    ...value,
+    update: (change) =>
+      inTurn(async () => {
+        const next = change(value.getState());
+        const text = encodeStored(next);
+        if (text === encodeStored(value.getState())) return;
+        await slot.write(text);
+        set(next);
+      }),
+  };
+}
