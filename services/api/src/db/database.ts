@@ -1,0 +1,89 @@
+import { userInfo } from 'node:os';
+import { DrizzleQueryError } from 'drizzle-orm';
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from '../logging';
+
+/** The pool, or one transaction on it. */
+export type Queries = PgDatabase<NodePgQueryResultHKT>;
+
+export interface Database {
+  db: Queries;
+  transact<T>(work: (tx: Queries) => Promise<T>): Promise<T>;
+  applyMigrations(folder: string): Promise<void>;
+  close(): Promise<void>;
+}
+
+class ConnectFailure extends Error {}
+
+const MIGRATION_LOCK = 0x5173_ca12;
+const CASING = { casing: 'snake_case' } as const;
+
+export function connectionOptions(databaseUrl: string): pg.ClientConfig {
+  const url = new URL(databaseUrl);
+  // psql falls back to the system user; pg does so only when $USER is set.
+  if (!url.username && !url.searchParams.has('user')) {
+    url.searchParams.set('user', process.env.PGUSER ?? userInfo().username);
+  }
+  return { connectionString: url.href, connectionTimeoutMillis: 10_000, keepAlive: true };
+}
+
+/** True when PostgreSQL is away or out of resources, as opposed to refusing a wrong query. */
+export function isDatabaseOutage(error: unknown): boolean {
+  if (error instanceof ConnectFailure) return true;
+  if (!(error instanceof DrizzleQueryError)) return false;
+  const { cause } = error;
+  if (!(cause instanceof pg.DatabaseError)) return true;
+  return cause.severity === 'FATAL' || /^(08|53|57)/.test(cause.code ?? '');
+}
+
+/** The row of a statement that always returns one. */
+export function onlyRow<Row>([row]: Row[]): Row {
+  if (!row) throw new Error('The statement returned no row.');
+  return row;
+}
+
+export function openDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool({
+    ...connectionOptions(databaseUrl),
+    // A node that drops off the network must not keep an account locked.
+    idle_in_transaction_session_timeout: 30_000,
+  });
+  pool.on('error', (failure) => logger.warn({ failure }, 'database connection lost'));
+  // A connection in use reports its loss through its query, and also as an event that must be heard.
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  async function connect(): Promise<pg.PoolClient> {
+    try {
+      return await pool.connect();
+    } catch (cause) {
+      throw new ConnectFailure('PostgreSQL cannot be reached.', { cause });
+    }
+  }
+
+  return {
+    db: drizzle(pool, CASING),
+    // Drizzle's own pooled transaction leaks its connection when BEGIN fails, as in a restart.
+    async transact(work) {
+      const client = await connect();
+      try {
+        return await drizzle(client, CASING).transaction(work);
+      } finally {
+        client.release();
+      }
+    },
+    async applyMigrations(migrationsFolder) {
+      const client = await connect();
+      try {
+        await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+        await migrate(drizzle(client), { migrationsFolder });
+      } finally {
+        // Ending the connection frees the lock for the next node.
+        client.release(true);
+      }
+    },
+    close: () => pool.end(),
+  };
+}

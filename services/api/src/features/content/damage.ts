@@ -1,0 +1,95 @@
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { type Capture, captures, segments } from '../../db/schema';
+import type { Storage } from '../../storage';
+import { later } from '../../time';
+import { isPromised, RETENTION_MS } from '../captures/claims';
+import { emptied, sameContent, withLedger } from '../captures/ledger';
+import { findCapture } from '../captures/records';
+import type { Damage } from './reader';
+
+interface Stocktake {
+  /** On record, and not in the store. */
+  absent: string[];
+  /** In the store, and not on record. */
+  unrecorded: string[];
+}
+
+export async function takeStock(
+  { db, vault }: Storage,
+  { contentId }: Capture,
+): Promise<Stocktake> {
+  // Rows first: a blob is written before its row, so every row read here has had its blob.
+  const rows = await db
+    .select({ name: segments.blobName })
+    .from(segments)
+    .where(eq(segments.contentId, contentId));
+  const recorded = new Set(rows.map(({ name }) => name));
+  const stored = await vault.names(contentId);
+  return {
+    absent: [...recorded].filter((name) => !stored.has(name)),
+    unrecorded: [...stored].filter((name) => !recorded.has(name)),
+  };
+}
+
+/**
+ * Takes back what the phone was told about bytes that turn out to be bad or gone. Wrong bytes are
+ * dropped. When bytes are merely absent nothing is deleted, since they may yet be restored.
+ */
+export async function reportDamage(
+  storage: Storage,
+  seen: Capture,
+  damage: Damage,
+): Promise<boolean> {
+  const reported = await withLedger(storage, seen.ownerId, async ({ find, change, now }) => {
+    const capture = await find(sameContent(seen));
+    if (!capture || (damage === 'vanished' && !isPromised(capture))) return false;
+    await change(capture, {
+      ...(capture.delivery === 'staged' && { delivery: 'failed', lastError: damage }),
+      ...(capture.backup === 'stored' && { backup: 'lost' }),
+      ...(damage === 'integrity' ? emptied(capture) : { keepUntil: later(now, RETENTION_MS) }),
+    });
+    return true;
+  });
+  if (reported) storage.logger.warn({ contentId: seen.contentId, damage }, 'bytes are damaged');
+  return reported;
+}
+
+/** Marks as missing the ranges whose blobs have left the store. True if there were any. */
+export async function strikeOffAbsentBytes(storage: Storage, seen: Capture): Promise<boolean> {
+  const { absent } = await takeStock(storage, seen);
+  if (absent.length === 0) return false;
+  await reportDamage(storage, seen, 'vanished');
+  await withLedger(storage, seen.ownerId, async ({ tx, find, change }) => {
+    const capture = await find(sameContent(seen));
+    if (!capture || isPromised(capture)) return;
+    const lost = await tx
+      .delete(segments)
+      .where(
+        and(
+          eq(segments.contentId, capture.contentId),
+          sql`${segments.blobName} = any(${sql.param(absent)})`,
+        ),
+      )
+      .returning();
+    await change(capture, {
+      // PostgreSQL sorts and merges the ranges.
+      missing: capture.missing.concat(lost.map(({ startByte, endByte }) => [startByte, endByte])),
+      contentRevision: capture.contentRevision + 1,
+    });
+  });
+  return true;
+}
+
+/** Before kept bytes are taken up again, finds out which of them are still there. */
+export async function recountKeptBytes(
+  storage: Storage,
+  ownerId: string,
+  captureId: string,
+): Promise<void> {
+  const kept = await findCapture(
+    storage.db,
+    ownerId,
+    and(eq(captures.captureId, captureId), isNotNull(captures.keepUntil)),
+  );
+  if (kept) await strikeOffAbsentBytes(storage, kept);
+}

@@ -1,0 +1,109 @@
+import { idSchema, type RelayItem, type RelayPage } from '@sitecairn/contracts';
+import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
+import { type Account, type Capture, captures } from '../../db/schema';
+import { Refusal } from '../../refusal';
+import type { Services } from '../../services';
+import { resumeFrom } from '../captures/feed';
+import { withLedger } from '../captures/ledger';
+import { findCapture } from '../captures/records';
+import { recordView } from '../captures/views';
+import { verifyContent } from '../content/verify';
+import { noteDesktopOnline, requireOwnProject } from '../projects/projects';
+
+const PAGE_SIZE = 100;
+
+function notInRelay(): Refusal {
+  return new Refusal(
+    'not_found',
+    'This file is not in the relay: it was received, or has expired.',
+  );
+}
+
+/** Keys are opaque to clients, so one of the wrong shape is unknown rather than malformed. */
+function hasKey(key: string): SQL {
+  if (!idSchema.safeParse(key).success) throw notInRelay();
+  return eq(captures.relayKey, key);
+}
+
+function isWaiting(now: Date): SQL | undefined {
+  return and(eq(captures.delivery, 'staged'), gt(captures.expiresAt, now));
+}
+
+function itemView(capture: Capture): RelayItem {
+  const { relayKey, stagedAt, expiresAt } = capture;
+  if (!relayKey || !stagedAt || !expiresAt) throw new Error('The capture was never staged.');
+  return {
+    key: relayKey,
+    capture: recordView(capture),
+    createdAt: stagedAt.toISOString(),
+    expiresAt: expiresAt.toISOString(),
+  };
+}
+
+export async function listRelay(
+  services: Services,
+  account: Account,
+  { projectId: projectIds, after, wait }: { projectId?: string[]; after: number; wait: number },
+  signal: AbortSignal,
+): Promise<RelayPage> {
+  const { db, changes, clock } = services;
+  if (projectIds) await requireOwnProject(db, account.id, projectIds);
+  await noteDesktopOnline(services, account.id, projectIds);
+  const wanted = and(
+    eq(captures.ownerId, account.id),
+    gt(captures.stagedChange, resumeFrom(after, account)),
+    projectIds && inArray(captures.projectId, projectIds),
+  );
+  const rows = await changes.waitForRows({
+    accountId: account.id,
+    seconds: wait,
+    signal,
+    look: () =>
+      db
+        .select()
+        .from(captures)
+        .where(and(wanted, isWaiting(clock.now())))
+        .orderBy(captures.stagedChange)
+        .limit(PAGE_SIZE),
+  });
+  return { items: rows.map(itemView), next: rows.at(-1)?.stagedChange.toString() ?? null };
+}
+
+export async function loadRelayItem(
+  { db, clock }: Services,
+  ownerId: string,
+  key: string,
+): Promise<Capture> {
+  const capture = await findCapture(db, ownerId, and(hasKey(key), isWaiting(clock.now())));
+  if (!capture) throw notInRelay();
+  return capture;
+}
+
+/** A matching receipt counts even if the item expired during the download: the computer has the file. */
+export async function confirmReceipt(
+  services: Services,
+  ownerId: string,
+  key: string,
+  sha256: string,
+): Promise<void> {
+  const capture = await withLedger(services, ownerId, async ({ find, change, now }) => {
+    const found = await find(hasKey(key));
+    if (!found) throw notInRelay();
+    if (found.sha256 !== sha256 || found.delivery === 'delivered') return found;
+    return change(found, {
+      delivery: 'delivered',
+      deliveredAt: now,
+      lastError: null,
+      keepUntil: null,
+    });
+  });
+  if (capture.sha256 === sha256) return;
+
+  const damage = capture.delivery === 'staged' && (await verifyContent(services, capture));
+  throw new Refusal(
+    'integrity',
+    damage
+      ? "The server's copy was damaged. The phone has been asked to send it again."
+      : "The saved file does not match the capture's digest. Download it again.",
+  );
+}

@@ -1,0 +1,72 @@
+import { createRoute } from '@hono/zod-openapi';
+import { deliveryReceiptSchema, idSchema, relayPageSchema } from '@sitecairn/contracts';
+import { z } from 'zod';
+import {
+  type App,
+  changeCursorSchema,
+  emptyReply,
+  jsonBody,
+  jsonReply,
+  optionalQuery,
+  rangedFileReply,
+  waitSchema,
+} from '../../http/routing';
+import type { Services } from '../../services';
+import { sendContent } from '../content/download';
+import { confirmReceipt, listRelay, loadRelayItem } from './relay';
+
+const keyParams = z.object({ key: z.string() });
+const relayQuery = z.object({
+  projectId: optionalQuery(z.preprocess((oneOrMany) => [oneOrMany].flat(), z.array(idSchema))),
+  after: changeCursorSchema,
+  wait: waitSchema,
+});
+
+export function relayRoutes(app: App, services: Services): void {
+  app.openapi(
+    createRoute({
+      method: 'get',
+      path: '/relay',
+      summary: 'List the files that wait for a computer, oldest first',
+      request: { query: relayQuery },
+      responses: jsonReply(relayPageSchema),
+    }),
+    async (c) =>
+      c.json(await listRelay(services, c.var.account, c.req.valid('query'), c.req.raw.signal), 200),
+  );
+
+  app.openapi(
+    createRoute({
+      method: 'get',
+      path: '/relay/{key}',
+      summary: 'Download a staged file',
+      request: { params: keyParams },
+      responses: rangedFileReply,
+    }),
+    async (c) =>
+      sendContent(
+        c,
+        services,
+        await loadRelayItem(services, c.var.account.id, c.req.valid('param').key),
+      ),
+  );
+
+  app.openapi(
+    createRoute({
+      method: 'post',
+      path: '/relay/{key}/received',
+      summary: 'Confirm the saved file, which deletes the relay copy',
+      request: { params: keyParams, body: jsonBody(deliveryReceiptSchema) },
+      responses: emptyReply,
+    }),
+    async (c) => {
+      await confirmReceipt(
+        services,
+        c.var.account.id,
+        c.req.valid('param').key,
+        c.req.valid('json').sha256,
+      );
+      return c.body(null, 204);
+    },
+  );
+}
