@@ -4,7 +4,7 @@ export type RecordingEnded = {
   /** The path that `start` was given. */
   path: string;
   durationMs: number;
-  /** `requested` after `stop`, or the Stop button of Android's notification. */
+  /** `requested` only when `stop` ended it. */
   reason: 'requested' | 'call' | 'disk_full' | 'system';
 };
 
@@ -17,7 +17,7 @@ export interface Spec extends TurboModule {
   start(path: string): Promise<void>;
   /** Ends the recording at `path`, if it still runs. */
   stop(path: string): void;
-  /** The mean power in dBFS, from -160 to 0, about ten times a second. */
+  /** The loudness in dBFS, from -160 to 0, about ten times a second. */
   readonly onLevel: CodegenTypes.EventEmitter<number>;
   /** Once for each `start` that resolves, after the file is closed and flushed. */
   readonly onEnded: CodegenTypes.EventEmitter<RecordingEnded>;
