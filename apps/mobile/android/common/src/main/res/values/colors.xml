@@ -1,0 +1,4 @@
+<resources>
+  <color name="sitecairn_page">#F7FBFF</color>
+  <color name="sitecairn_primary">#0F66B8</color>
+</resources>
