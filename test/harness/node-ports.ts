@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { appendFile, writeFile } from 'node:fs/promises';
 import { Agent } from 'node:http';
@@ -13,6 +14,10 @@ import type {
 } from '@sitecairn/capture-core';
 import { createDiskFiles, createDiskRecords, createDiskSecrets } from './disk-stores';
 import { createNodeClock } from './node-clock';
+
+const UPLOAD_SLOTS = 16;
+// Each open request listens to its upload's abort signal, which Node takes for a leak past ten.
+setMaxListeners(4 * UPLOAD_SLOTS);
 
 export const sample = (
   name: 'photo.jpg' | 'tone.aac' | 'fragmented.mp4' | 'fragmented.mov' | 'plain.m4a',
@@ -93,7 +98,7 @@ export function createHardware({ home, baseUrl, clockSpeed }: HardwareOptions) {
     records: createDiskRecords(join(home, 'index')),
     secrets: createDiskSecrets(join(home, 'keychain')),
     clock: handles.clock,
-    network: { uploadSlots: 16, watch: handles.network.watch },
+    network: { uploadSlots: UPLOAD_SLOTS, watch: handles.network.watch },
     activity: {
       watchForeground: handles.foreground.watch,
       keepAwake() {

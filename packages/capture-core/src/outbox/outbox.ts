@@ -121,12 +121,10 @@ export function createOutbox(parts: AccountParts): Outbox {
 
   function reconsiderAll(): void {
     if (!started) return;
-    const dated = library
-      .list()
-      .map((capture) => ({
-        capture,
-        at: jobFor(parts, capture) ? Date.parse(capture.capturedAt) : 0,
-      }));
+    const dated = library.list().map((capture) => ({
+      capture,
+      at: jobFor(parts, capture) ? Date.parse(capture.capturedAt) : 0,
+    }));
     for (const { capture } of dated.sort((a, b) => a.at - b.at)) reconsider(capture);
     admit();
   }
