@@ -17,6 +17,8 @@ export interface Spec extends TurboModule {
   start(path: string): Promise<void>;
   /** Ends the recording at `path`, if it still runs. */
   stop(path: string): void;
+  /** Ends the running recording, with the reason `call`, if the user is in one. */
+  stopIfInCall(): void;
   /** The loudness in dBFS, from -160 to 0, about ten times a second. */
   readonly onLevel: CodegenTypes.EventEmitter<number>;
   /** Once for each `start` that resolves, after the file is closed and flushed. */

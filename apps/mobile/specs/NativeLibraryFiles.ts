@@ -15,6 +15,10 @@ export interface Spec extends TurboModule {
   truncate(path: string, sizeBytes: number): Promise<void>;
   /** Flushes a file or a folder to storage, with each folder above it in the library. */
   flush(path: string): Promise<void>;
+  /** In lower-case hexadecimal. However long it takes, it holds up no other call. */
+  sha256(path: string): Promise<string>;
+  /** The space that the app can really write to, with what iOS would purge for it. */
+  getFreeBytes(): Promise<number>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('NativeLibraryFiles');
