@@ -9,9 +9,18 @@ import { counted, say } from './terminal';
 const NO_PROJECTS =
   'No project has a folder on this computer. Use: npm run desktop -- add FOLDER, or link PROJECT FOLDER';
 
-async function collectUntilStopped(session: Session, once: boolean): Promise<CollectOutcome> {
+/** A second Ctrl-C ends the process at once, which is as safe. */
+function stopSignal(): AbortSignal {
   const stopper = new AbortController();
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => stopper.abort());
+  for (const name of ['SIGINT', 'SIGTERM']) process.once(name, () => stopper.abort());
+  return stopper.signal;
+}
+
+async function collectAndReport(
+  session: Session,
+  once: boolean,
+  signal: AbortSignal,
+): Promise<CollectOutcome> {
   const reporter = createReporter();
   try {
     return await collect({
@@ -19,7 +28,7 @@ async function collectUntilStopped(session: Session, once: boolean): Promise<Col
       account: session.account,
       projects: () => linkedProjects(session),
       once,
-      signal: stopper.signal,
+      signal,
       onEvent: reporter.onEvent,
     });
   } finally {
@@ -28,13 +37,14 @@ async function collectUntilStopped(session: Session, once: boolean): Promise<Col
 }
 
 export async function collectCommand({ once = false }: { once?: boolean }): Promise<void> {
+  const signal = stopSignal();
   const { session } = await openSession();
   const projects = await linkedProjects(session);
   if (projects.length === 0 && once) throw new Problem('bad_input', NO_PROJECTS);
   if (projects.length === 0) say(NO_PROJECTS);
   if (!once) say(`Collecting for ${counted(projects.length, 'project')}. Ctrl-C stops.`);
 
-  const { ended, delivered, uncollected } = await collectUntilStopped(session, once);
+  const { ended, delivered, uncollected } = await collectAndReport(session, once, signal);
   say(`Collected ${counted(delivered, 'capture')}.`);
   if (ended === 'signed_out') throw new Problem('server', signInEnded(session));
   if (once && uncollected > 0) {

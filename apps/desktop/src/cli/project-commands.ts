@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { realpath, stat } from 'node:fs/promises';
+import { realpath, rm, stat } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import type { ApiClient } from '@sitecairn/api-client';
 import { projectNameSchema } from '@sitecairn/contracts';
 import { ifPresent, makeFolder } from '../folder/disk';
-import { isMarked, markProjectFolder, MEDIA_FOLDER, type ProjectFolder } from '../folder/layout';
+import {
+  isMarked,
+  markProjectFolder,
+  MEDIA_FOLDER,
+  type ProjectFolder,
+  workFolderOf,
+} from '../folder/layout';
 import { Problem } from '../problems';
 import { dropLink, linkedProjects, openSession, saveLink } from './session';
 import type { Session } from './settings';
@@ -42,6 +48,15 @@ async function ownerOf(folder: string, projects: KnownProject[]): Promise<KnownP
   return null;
 }
 
+/** A copied folder brings its original's marker, by which it could later be taken for that project. */
+async function claimFolder(project: ProjectFolder, projects: KnownProject[]): Promise<void> {
+  await markProjectFolder(project);
+  for (const { id } of projects) {
+    if (id === project.id) continue;
+    await rm(workFolderOf({ id, folder: project.folder }), { recursive: true, force: true });
+  }
+}
+
 async function assertFolder(path: string): Promise<void> {
   const found = await ifPresent(stat(path));
   if (!found) throw new Problem('bad_input', `There is no folder at ${path}.`);
@@ -58,7 +73,8 @@ export async function addProject(typedFolder: string, typed: { name?: string }):
   const isNewFolder = !(await ifPresent(stat(folder)));
   await assertFolder(isNewFolder ? dirname(folder) : folder);
 
-  const owner = await ownerOf(folder, await knownProjects(session, api));
+  const projects = await knownProjects(session, api);
+  const owner = await ownerOf(folder, projects);
   // macOS may spell a folder's accents as separate marks.
   const typedName = (typed.name ?? owner?.name ?? basename(folder)).normalize();
   const name = checked("The project's name (--name)", projectNameSchema, typedName);
@@ -69,7 +85,7 @@ export async function addProject(typedFolder: string, typed: { name?: string }):
     say(`Made the folder ${folder}.`);
   }
   // The marker comes first: if the server's reply is lost, the next `add` finds the same project.
-  await markProjectFolder(project);
+  await claimFolder(project, projects);
   await api.saveProject(project.id, name);
   await saveLink(session, project);
   say(
@@ -94,7 +110,7 @@ export async function linkProject(typedProject: string, typedFolder: string): Pr
       `${folder} belongs to "${rival.name}" (${rival.id}). Each project needs its own folder.`,
     );
   }
-  await markProjectFolder(project);
+  await claimFolder(project, projects);
   await saveLink(session, project);
   say(`Linked "${project.name}" (${project.id}).`, destinationOf(project));
 }

@@ -1,7 +1,7 @@
 import { isRefusal } from '@sitecairn/api-client';
 import type { RelayItem } from '@sitecairn/contracts';
 import type { ProjectFolder } from '../folder/layout';
-import { problemOf } from '../problems';
+import { type Problem, problemOf } from '../problems';
 import { delayAfter, TRIES_WHEN_ONCE } from './backoff';
 import { createLane, type Lane } from './lane';
 import type { CollectOutcome, Run } from './options';
@@ -20,11 +20,16 @@ interface Workload {
   counts(): Omit<CollectOutcome, 'ended'>;
 }
 
+/** A capture is staged again if the server's copy was damaged or expired. */
+function stagingOf({ key, createdAt }: RelayItem): string {
+  return `${key} ${createdAt}`;
+}
+
 export function createWorkload(run: Run, once: boolean): Workload {
   let lanes = new Map<string, Lane>();
   const tasks = new Map<string, Promise<void>>();
   const tidying = new Map<Lane, Promise<void>>();
-  const waiting = new Set<string>();
+  const waiting = new Map<string, RelayItem>();
   const endedSinceListing = new Set<string>();
   let delivered = 0;
 
@@ -40,48 +45,65 @@ export function createWorkload(run: Run, once: boolean): Workload {
     pauses.delete(own);
   }
 
-  /** Resolves to whether the capture still waits for this computer. */
-  async function pursue(item: RelayItem): Promise<boolean> {
-    let failures = 0;
-    let furthest = 0;
-    while (!run.signal.aborted) {
-      const lane = lanes.get(item.capture.projectId);
-      if (!lane) return false;
-      const { project } = lane;
-      try {
-        const path = await lane.deliver(item, (receivedBytes) => {
-          if (receivedBytes > furthest) [furthest, failures] = [receivedBytes, 0];
-          run.emit({ type: 'progress', project, item, receivedBytes });
-        });
-        delivered++;
-        run.emit({ type: 'delivered', project, item, path });
-        return false;
-      } catch (error) {
-        if (run.signal.aborted) break;
-        if (isRefusal(error, 'not_found')) {
-          run.emit({ type: 'gone', project, item });
-          return false;
-        }
-        const problem = problemOf(error);
-        run.emit({ type: 'problem', problem, project, item });
-        failures++;
-        const needsUser = problem.code === 'folder_missing' || problem.code === 'disk_full';
-        if (once && (needsUser || failures >= TRIES_WHEN_ONCE)) break;
-        await pause(delayAfter(failures));
-      }
-    }
-    return true;
+  function finish(item: RelayItem): void {
+    endedSinceListing.add(stagingOf(item));
+    const latest = waiting.get(item.capture.captureId);
+    if (latest && stagingOf(latest) === stagingOf(item)) waiting.delete(item.capture.captureId);
   }
 
-  function start(item: RelayItem): void {
-    const id = item.capture.captureId;
-    waiting.add(id);
-    const task = pursue(item).then((stillWaits) => {
-      if (!stillWaits) waiting.delete(id);
-      endedSinceListing.add(`${id} ${item.createdAt}`);
-      tasks.delete(id);
-    });
-    tasks.set(id, task);
+  async function pursue(captureId: string): Promise<void> {
+    let failures = 0;
+    let mismatches = 0;
+    let furthest = 0;
+    for (let item; (item = waiting.get(captureId)) && !run.signal.aborted;) {
+      const problem = await attempt(item, (receivedBytes) => {
+        // New bytes show that the link works, though not that a damaged download will come right.
+        if (receivedBytes > furthest) [furthest, failures] = [receivedBytes, mismatches];
+      });
+      if (!problem) continue;
+      if (problem.code === 'integrity') [furthest, mismatches] = [0, mismatches + 1];
+      failures++;
+      const needsUser = problem.code === 'folder_missing' || problem.code === 'disk_full';
+      if (once && (needsUser || failures >= TRIES_WHEN_ONCE)) break;
+      await pause(delayAfter(failures));
+    }
+    tasks.delete(captureId);
+  }
+
+  async function attempt(
+    item: RelayItem,
+    onProgress: (receivedBytes: number) => void,
+  ): Promise<Problem | void> {
+    const lane = lanes.get(item.capture.projectId);
+    if (!lane) return finish(item);
+    const { project } = lane;
+    try {
+      const path = await lane.deliver(item, (receivedBytes) => {
+        onProgress(receivedBytes);
+        run.emit({ type: 'progress', project, item, receivedBytes });
+      });
+      delivered++;
+      run.emit({ type: 'delivered', project, item, path });
+    } catch (error) {
+      if (run.signal.aborted) return;
+      if (!isRefusal(error, 'not_found')) {
+        const problem = problemOf(error);
+        run.emit({ type: 'problem', problem, project, item });
+        return problem;
+      }
+      run.emit({ type: 'gone', project, item });
+    }
+    finish(item);
+  }
+
+  /** True if the capture is new. One that the phone has sent again takes its older item's place. */
+  function admit(item: RelayItem): boolean {
+    if (endedSinceListing.has(stagingOf(item))) return false;
+    const { captureId } = item.capture;
+    const isNew = !waiting.has(captureId) && !tasks.has(captureId);
+    waiting.set(captureId, item);
+    if (isNew) tasks.set(captureId, pursue(captureId));
+    return isNew;
   }
 
   return {
@@ -101,12 +123,7 @@ export function createWorkload(run: Run, once: boolean): Workload {
       // A listing may be older than a receipt that overtook it.
       endedSinceListing.clear();
       const page = await list();
-      const fresh = page.items.filter(
-        ({ capture: { captureId }, createdAt }) =>
-          !waiting.has(captureId) && !endedSinceListing.has(`${captureId} ${createdAt}`),
-      );
-      fresh.forEach(start);
-      return { page, started: fresh.length };
+      return { page, started: page.items.filter(admit).length };
     },
     tidy() {
       for (const lane of lanes.values()) {
