@@ -6,8 +6,6 @@ import { connectionOptions } from './database';
 export const CHANGE_CHANNEL = 'capture_changes';
 
 const RECONNECT_MS = 1000;
-/** Bounds the delay when the listening connection has died without saying so. */
-const RECHECK_MS = 20_000;
 const EVERYONE = Symbol('everyone');
 
 interface Wait<T> {
@@ -62,7 +60,7 @@ export async function listenForChanges(
         changes.on(topic, wake).on(EVERYONE, wake);
         signal.addEventListener('abort', wake);
         const left = Math.max(0, deadline - performance.now());
-        const timer = setTimeout(wake, Math.min(left, RECHECK_MS));
+        const timer = setTimeout(wake, left);
         try {
           const rows = await look();
           if (rows.length > 0 || left === 0 || closed || signal.aborted) return rows;

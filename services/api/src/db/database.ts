@@ -27,7 +27,12 @@ export function connectionOptions(databaseUrl: string): pg.ClientConfig {
   if (!url.username && !url.searchParams.has('user')) {
     url.searchParams.set('user', process.env.PGUSER ?? userInfo().username);
   }
-  return { connectionString: url.href, connectionTimeoutMillis: 10_000, keepAlive: true };
+  return {
+    connectionString: url.href,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
 }
 
 /** True when PostgreSQL is away or out of resources, as opposed to refusing a wrong query. */

@@ -7,7 +7,9 @@ import { requestId } from 'hono/request-id';
 import { matchedRoutes } from 'hono/route';
 import { accountRoutes, signInRoutes } from '../features/accounts/routes';
 import { requireSession } from '../features/accounts/sessions';
+import { assistantRoutes } from '../features/assistant/routes';
 import { backupRoutes, previewRoutes } from '../features/backup/routes';
+import { calendarFeedRoutes, calendarRoutes } from '../features/calendar/routes';
 import { feedRoutes } from '../features/captures/routes';
 import { healthRoutes } from '../features/health/routes';
 import { projectRoutes } from '../features/projects/routes';
@@ -92,6 +94,7 @@ export function createApp(services: Services): App {
   healthRoutes(app, services);
   signInRoutes(app, services);
   previewRoutes(app, services);
+  calendarFeedRoutes(app, services);
 
   // Every route below this line needs a token.
   app.use(requireSession(services));
@@ -102,5 +105,7 @@ export function createApp(services: Services): App {
   relayRoutes(app, services);
   backupRoutes(app, services);
   subscriptionRoutes(app, services);
+  assistantRoutes(app, services);
+  calendarRoutes(app, services);
   return app;
 }
