@@ -1,0 +1,39 @@
+import react from '@vitejs/plugin-react';
+import type { InlineConfig } from 'vite';
+
+const ENDINGS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
+/** Libraries ship their own browser builds as `.web` files. The app has none. */
+const extensions = [...ENDINGS.map((ending) => `.web${ending}`), ...ENDINGS, '.json'];
+
+/** React Native libraries ship JSX in `.js` files, and expo-modules-core imports types as values. */
+const reactNativeSource = { moduleTypes: { '.js': 'jsx' }, shimMissingExports: true } as const;
+
+const serving = { host: '127.0.0.1', headers: { 'Service-Worker-Allowed': '/' } };
+
+/** How Vite runs the phone's screens in a browser. `root` holds the page's index.html. */
+export function pageConfig(root: string, mode: 'development' | 'production'): InlineConfig {
+  return {
+    root,
+    mode,
+    configFile: false,
+    envDir: false,
+    logLevel: 'error',
+    clearScreen: false,
+    plugins: [react()],
+    define: {
+      global: 'globalThis',
+      __DEV__: JSON.stringify(mode === 'development'),
+      'process.env.EXPO_OS': JSON.stringify('web'),
+    },
+    resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+    optimizeDeps: {
+      // Workers are named too: a library that is found late makes Vite reload the page.
+      entries: ['index.html', 'workers/*.ts'],
+      rolldownOptions: { ...reactNativeSource, resolve: { extensions } },
+    },
+    worker: { format: 'es' },
+    build: { rolldownOptions: reactNativeSource, reportCompressedSize: false },
+    server: serving,
+    preview: serving,
+  };
+}

@@ -1,0 +1,112 @@
+import { expect, type Page } from '@playwright/test';
+import type { Capture } from '@sitecairn/capture-core';
+import type { Conditions } from '@sitecairn/dev/browser/world/conditions';
+import type { TestAccount, TestApi } from '../../harness/api';
+import type { StandIns } from '../page/main';
+import type { Seed } from '../page/seed';
+
+interface OpenOptions {
+  signedIn?: boolean;
+  /** The active project. Temporary, if left out. */
+  project?: { id: string };
+  conditions?: Partial<Conditions>;
+  /** Another way to the API, such as a link's address. */
+  serverUrl?: string;
+  /** Records only when `recordFaster` is called. */
+  fastMicrophone?: boolean;
+}
+
+export type Phone = ReturnType<typeof createPhone>;
+
+/** Does to the app in a page what a user cannot do through its screens. */
+export function createPhone(page: Page, api: TestApi, account: TestAccount) {
+  let serverUrl = api.url;
+
+  const publishSetup = () =>
+    page.addInitScript((setup) => (window.pageSetup = setup), {
+      serverUrl,
+      clockOffsetMs: api.clock.offsetMs(),
+    });
+
+  /** Runs in the page, so `run` can use nothing from around it but `argument`. */
+  async function evaluate<Result, Argument = undefined>(
+    run: (standIns: StandIns, argument: Argument) => Result | Promise<Result>,
+    argument?: Argument,
+  ) {
+    const standIns = await page.waitForFunction(() => window.standIns, null, { polling: 20 });
+    return standIns.evaluate<Result, Argument>(run as never, argument as Argument);
+  }
+
+  const launched = () => evaluate(({ launched }) => launched());
+  const set = (changes: Partial<Conditions>) =>
+    evaluate(({ conditions }, next) => void conditions.setState(next), changes);
+  const signal = (name: 'incomingCall' | 'revisit' | 'forceQuit') =>
+    evaluate((standIns, which) => standIns.signal(which), name);
+
+  async function relaunch() {
+    await page.reload();
+    await launched();
+  }
+
+  return {
+    evaluate,
+    set,
+    relaunch,
+    async open(options: OpenOptions = {}) {
+      const { signedIn = true, project, conditions = {}, fastMicrophone } = options;
+      const { token, user } = account;
+      const pageUrl = process.env.PAGE_URL!;
+      serverUrl = options.serverUrl ?? api.url;
+      await publishSetup();
+      await page.goto(`${pageUrl}?closed`);
+      await set(conditions);
+      if (signedIn) {
+        const saved = {
+          token,
+          user,
+          projects: await account.client.listProjects(),
+          activeProjectId: project?.id,
+        };
+        await evaluate(({ seedSignIn }, signIn) => seedSignIn(signIn), saved);
+      }
+      await page.goto(fastMicrophone ? `${pageUrl}?fast-microphone` : pageUrl);
+      await launched();
+    },
+    incomingCall: () => signal('incomingCall'),
+    /** Leaves the app and comes back, which makes it fetch its account again. */
+    revisit: () => signal('revisit'),
+    /** Moves the phone's clock and the server's together. */
+    async skipTime(ms: number) {
+      api.clock.advance(ms);
+      await publishSetup();
+      await set({ clockOffsetMs: api.clock.offsetMs() });
+    },
+    captures: (): Promise<Capture[]> => evaluate(({ account }) => account().library.list()),
+    photoLibrary: () => evaluate(({ listPhotoLibrary }) => listPhotoLibrary()),
+    /** Stores captures behind the app's back, and relaunches it. Gives their ids. */
+    async seed(...seeds: Seed[]) {
+      const ids = await evaluate(({ seedLibrary }, [id, all]) => seedLibrary(id, all), [
+        account.user.id,
+        seeds,
+      ] as const);
+      await relaunch();
+      return ids;
+    },
+    addLargeVideo: () =>
+      evaluate(async ({ addLargeVideo, account }) => (await addLargeVideo(account()))!),
+    /** Records on the watch until it has some sound, then stops. */
+    recordOnWatch: () => evaluate(({ recordOnWatch }) => recordOnWatch()),
+    watchRecordings: () => evaluate(({ pendingRecordings }) => pendingRecordings()),
+    /** Waits until the running recording has this much playable media in its file. */
+    untilRecorded: (ms = 500) =>
+      expect
+        .poll(() => evaluate(({ recordedMs }) => recordedMs()), { intervals: [200] })
+        .toBeGreaterThanOrEqual(ms),
+    /** Decodes all of a capture's sound. */
+    decode: (capture: Capture) =>
+      evaluate(
+        ({ decodeSound, ports }, path) => decodeSound(ports.files.uriOf(path)),
+        capture.localPath,
+      ),
+  };
+}
