@@ -25,6 +25,8 @@ export const sizes = {
   progress: 8,
   shutter: 72,
   dialog: 336,
+  thumbnail: 52,
+  tabBar: 64,
   tabBarInset: 16,
   iconStroke: 1.9,
 } as const;

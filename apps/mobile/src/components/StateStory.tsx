@@ -1,0 +1,83 @@
+import { type Capture, expiresSoon } from '@sitecairn/capture-core';
+import { colors } from '@sitecairn/design-tokens';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useApp } from '../hooks/useApp';
+import { percentOf, ProgressBar } from './ProgressBar';
+
+interface StateStory {
+  /** What the state means. */
+  meaning: string;
+  /** What happens next, and when. */
+  outlook: string | null;
+  /** The colour of the outlook, which warns when a staged copy is about to expire. */
+  color: string;
+}
+
+/** A capture's state in the user's words. */
+export function useStateStory(capture: Capture): StateStory {
+  const { t } = useTranslation();
+  const { account, core, format } = useApp();
+  const obstacle = useStore(account.transfers, (status) => status.obstacle);
+  const onlineAt = useStore(
+    account.projects,
+    (projects) => projects?.find(({ id }) => id === capture.projectId)?.desktopOnlineAt,
+  );
+  const { uploadedBytes, sizeBytes, deliveredAt, expiresAt, nextAttemptAt } = capture;
+  const tell = (meaning: string, outlook: string | null, urgent = false): StateStory => ({
+    meaning,
+    outlook,
+    color: urgent ? colors.danger : colors.secondary,
+  });
+  const progress = (): string =>
+    t('states.progress', {
+      percent: percentOf(uploadedBytes, sizeBytes),
+      sent: format.bytes(uploadedBytes),
+      size: format.bytes(sizeBytes),
+    });
+
+  switch (capture.state) {
+    case 'held':
+      return tell(t('states.held'), t('states.heldOutlook'));
+    case 'queued': {
+      const cause = capture.awaitsProjectCheck ? 'project_check' : (obstacle ?? 'turn');
+      return tell(t(`states.queued.${cause}`), uploadedBytes > 0 ? progress() : null);
+    }
+    case 'uploading':
+      return tell(progress(), null);
+    case 'staged': {
+      const urgent = expiresSoon(capture, core.clock.now());
+      const computer = onlineAt
+        ? t('states.computerSeen', { when: format.when(onlineAt) })
+        : t('states.computerUnseen');
+      const expiry =
+        expiresAt &&
+        t(urgent ? 'states.expiresSoon' : 'states.expires', { date: format.date(expiresAt) });
+      return tell(t('states.staged'), [expiry, computer].filter(Boolean).join(' '), urgent);
+    }
+    case 'delivered':
+      return tell(
+        t('states.delivered'),
+        deliveredAt && t('states.received', { when: format.when(deliveredAt) }),
+      );
+    case 'failed':
+      return tell(
+        t(`states.failure.${capture.lastError ?? 'server'}`),
+        nextAttemptAt && t('states.nextTry', { when: format.when(nextAttemptAt, 'second') }),
+      );
+  }
+}
+
+/** The bytes that the server has acknowledged, for a capture that is on its way. */
+export function UploadProgress({ capture }: { capture: Capture }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ProgressBar
+      label={t('states.progressOf', { type: t(`common.type.${capture.type}`) })}
+      value={capture.uploadedBytes}
+      total={capture.sizeBytes}
+      color={capture.state === 'uploading' ? colors.primary : colors.outline}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { memo } from 'react';
+import { layout } from '../components/layout';
+import { AssistantScreen } from '../screens/assistant/AssistantScreen';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import { CloudDayScreen } from '../screens/cloud/CloudDayScreen';
+import { CloudFilesScreen } from '../screens/cloud/CloudFilesScreen';
+import { CloudPreviewScreen } from '../screens/cloud/CloudPreviewScreen';
+import { ConsentScreen } from '../screens/consent/ConsentScreen';
+import { DeleteAccountScreen } from '../screens/delete-account/DeleteAccountScreen';
+import { CaptureDetailScreen } from '../screens/detail/CaptureDetailScreen';
+import { PhotoViewerScreen } from '../screens/photo-viewer/PhotoViewerScreen';
+import { ProjectPickerScreen } from '../screens/picker/ProjectPickerScreen';
+import { SubscriptionScreen } from '../screens/subscription/SubscriptionScreen';
+import type { StackRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createStackNavigator<StackRoutes>();
+
+export const RootStack = memo(function RootStack() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: layout.fill }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen
+        name="ProjectPicker"
+        component={ProjectPickerScreen}
+        options={{ presentation: 'transparentModal', cardOverlayEnabled: false }}
+      />
+      {/* The camera may still be taking a burst of photos, so its view stays attached. */}
+      <Stack.Screen
+        name="CaptureDetail"
+        component={CaptureDetailScreen}
+        options={{ detachPreviousScreen: false }}
+      />
+      <Stack.Screen
+        name="PhotoViewer"
+        component={PhotoViewerScreen}
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen name="CloudFiles" component={CloudFilesScreen} />
+      <Stack.Screen name="CloudDay" component={CloudDayScreen} />
+      <Stack.Screen name="CloudPreview" component={CloudPreviewScreen} />
+      <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+      <Stack.Screen name="Consent" component={ConsentScreen} />
+      <Stack.Screen name="Assistant" component={AssistantScreen} />
+      <Stack.Screen name="Calendar" component={CalendarScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    </Stack.Navigator>
+  );
+});

@@ -1,0 +1,82 @@
+import type { CaptureType } from '@sitecairn/contracts';
+import { spacing } from '@sitecairn/design-tokens';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { useApp } from '../../hooks/useApp';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useIsFilming } from '../../hooks/useRecording';
+import { useShown } from '../../hooks/useShown';
+import type { PermissionName } from '../../services';
+
+const ICONS = { camera: 'noCamera', microphone: 'audio', location: 'noLocation' } as const;
+
+interface Props {
+  mode: CaptureType;
+  denied: PermissionName[];
+  /** Set when the camera has failed. */
+  onRestartCamera: (() => void) | null;
+}
+
+/** What stands in the way of a capture, or takes something from it. */
+export function CaptureWarnings({ mode, denied, onRestartCamera }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { core, format, services } = useApp();
+  const attempt = useAttempt();
+  const filming = useIsFilming();
+  const { level, freeBytes } = useShown(core.space, (space) => space);
+  const [firstDenied] = denied;
+  if (!firstDenied && !onRestartCamera && level === 'ample') return null;
+
+  const effectOf = (name: PermissionName): string =>
+    t(`capture.denied.effect.${name === 'microphone' && mode === 'video' ? 'sound' : name}`);
+
+  return (
+    <View style={styles.warnings}>
+      {onRestartCamera && (
+        <Banner
+          role="alert"
+          tone="danger"
+          icon="noCamera"
+          title={t('capture.cameraFailed.title')}
+          body={t('capture.cameraFailed.body')}
+        >
+          <Button
+            kind="raised"
+            label={t('capture.cameraFailed.action')}
+            onPress={onRestartCamera}
+          />
+        </Banner>
+      )}
+      {level !== 'ample' && (
+        <Banner
+          tone={level === 'full' ? 'danger' : 'warning'}
+          icon="storage"
+          title={t(`capture.space.${level}`)}
+          body={t('capture.space.advice', { free: format.bytes(freeBytes ?? 0) })}
+        />
+      )}
+      {firstDenied && !filming && (
+        <Banner
+          role="alert"
+          tone="warning"
+          icon={ICONS[firstDenied]}
+          title={t(`capture.denied.title.${denied.length > 1 ? 'several' : firstDenied}`)}
+          body={denied.map(effectOf).join(' ')}
+        >
+          <Button
+            kind="raised"
+            label={t('capture.denied.action')}
+            onPress={() => attempt(services.permissions.openSettings)}
+          />
+        </Banner>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  warnings: { gap: spacing.gap, paddingBottom: spacing.gap },
+});

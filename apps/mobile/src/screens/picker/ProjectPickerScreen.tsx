@@ -1,0 +1,80 @@
+import type { RefileResult } from '@sitecairn/capture-core';
+import { spacing } from '@sitecairn/design-tokens';
+import { useMutation } from '@tanstack/react-query';
+import type { TFunction } from 'i18next';
+import { type ReactNode, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TextField } from '../../components/TextField';
+import { useApp } from '../../hooks/useApp';
+import type { ScreenProps } from '../../navigation/routes';
+import { ProjectList } from './ProjectList';
+import { Sheet } from './Sheet';
+
+function refileSentence(t: TFunction, { moved, refused }: RefileResult): string {
+  return [
+    moved > 0 && t('picker.moved', { count: moved }),
+    refused > 0 && t('picker.refused', { count: refused }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function ProjectPickerScreen({
+  navigation,
+  route,
+}: ScreenProps<'ProjectPicker'>): ReactNode {
+  const { t } = useTranslation();
+  const { account, selection, toasts } = useApp();
+  const { actions, library, settings } = account;
+  const refile = route.params?.refile;
+  const [search, setSearch] = useState('');
+  const [currentId] = useState(() => {
+    if (!refile) return settings.getState().activeProjectId;
+    const [only, ...others] = new Set(refile.map((id) => library.get(id)?.projectId));
+    return others.length === 0 ? only : undefined;
+  });
+
+  const close = useCallback(() => {
+    if (navigation.isFocused()) navigation.goBack();
+  }, [navigation]);
+
+  const choose = useMutation({
+    async mutationFn(projectId: string) {
+      if (!refile) return settings.setActiveProject(projectId);
+      const result = await actions.refile(refile, projectId);
+      selection.end();
+      toasts.show(refileSentence(t, result), result.refused > 0 ? 'problem' : 'done');
+    },
+    onSuccess: close,
+  });
+
+  return (
+    <Sheet title={t(refile ? 'picker.refileTitle' : 'picker.title')} onClose={close}>
+      <View style={styles.search}>
+        <TextField
+          role="searchbox"
+          icon="search"
+          label={t('picker.search')}
+          placeholder={t('picker.search')}
+          value={search}
+          onChangeText={setSearch}
+          autoCorrect={false}
+          enterKeyHint="search"
+        />
+      </View>
+      <ProjectList
+        search={search}
+        currentId={currentId}
+        busyId={choose.isPending ? choose.variables : undefined}
+        onChoose={(projectId) => {
+          if (!choose.isPending) choose.mutate(projectId);
+        }}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.tight },
+});

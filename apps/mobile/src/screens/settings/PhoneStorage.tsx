@@ -1,0 +1,69 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowCard, Section } from '../../components/Card';
+import { ActionRow, InfoRow } from '../../components/Row';
+import { useApp } from '../../hooks/useApp';
+import { useShown } from '../../hooks/useShown';
+import { joinFacts } from '../../i18n/format';
+
+export function PhoneStorage(): ReactNode {
+  const { t } = useTranslation();
+  const { account, core, dialogs, format, toasts } = useApp();
+  const { summary } = account.library;
+  const used = useShown(summary, ({ loaded, localBytes }) =>
+    loaded ? format.bytes(localBytes) : null,
+  );
+  const size = useShown(summary, ({ freeableBytes }) => format.bytes(freeableBytes));
+  const count = useShown(summary, ({ freeableCount }) => freeableCount);
+  const free = useShown(core.space, ({ freeBytes }) =>
+    freeBytes === null ? null : format.bytes(freeBytes),
+  );
+  const freeUp = useMutation({
+    mutationFn: () => account.actions.freeUpSpace(),
+    onSuccess: (bytes) => toasts.show(t('settings.freeUp.done', { size: format.bytes(bytes) })),
+  });
+
+  function ask(): void {
+    dialogs.confirm(
+      {
+        icon: 'freeUp',
+        title: t('settings.freeUp.question', { size }),
+        body: t('settings.freeUp.effect', { count }),
+        action: t('common.delete'),
+        destructive: true,
+      },
+      freeUp.mutate,
+    );
+  }
+
+  return (
+    <Section title={t('settings.phone')}>
+      <RowCard>
+        <InfoRow
+          icon="storage"
+          tone="neutral"
+          title={t('settings.space.title')}
+          caption={
+            used
+              ? joinFacts(
+                  t('settings.space.used', { size: used }),
+                  free && t('settings.space.free', { size: free }),
+                )
+              : t('common.loading')
+          }
+        />
+        <ActionRow
+          icon="freeUp"
+          title={t('settings.freeUp.title')}
+          caption={
+            count > 0 ? t('settings.freeUp.caption', { count, size }) : t('settings.freeUp.nothing')
+          }
+          disabled={count === 0}
+          busy={freeUp.isPending}
+          onPress={ask}
+        />
+      </RowCard>
+    </Section>
+  );
+}

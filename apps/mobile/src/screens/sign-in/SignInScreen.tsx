@@ -1,0 +1,69 @@
+import type { Core, Session } from '@sitecairn/capture-core';
+import { spacing } from '@sitecairn/design-tokens';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Mark } from '../../components/Mark';
+import { CenteredPage } from '../../components/Page';
+import { Text } from '../../components/Text';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+
+interface Props {
+  core: Core;
+  session: Extract<Session, { status: 'signed_out' }>;
+}
+
+export function SignInScreen({ core, session }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [email, setEmail] = useState(session.email ?? '');
+  const [codeSent, setCodeSent] = useState(false);
+  const typing = useKeyboardShown();
+  const { cause } = session;
+
+  return (
+    <CenteredPage>
+      {/* On a small phone the form needs all the room that the keyboard leaves. */}
+      {!typing && (
+        <View style={styles.brand}>
+          <Mark size={72} />
+          <Text role="heading" variant="title">
+            {t('common.appName')}
+          </Text>
+          {!codeSent && !cause && (
+            <Text muted centered style={styles.pitch}>
+              {t('signIn.pitch')}
+            </Text>
+          )}
+        </View>
+      )}
+      {cause && !codeSent && !typing && (
+        <Banner
+          role="status"
+          tone={cause === 'ended' ? 'warning' : 'primary'}
+          title={t(`signIn.${cause}.title`)}
+          body={t(`signIn.${cause}.body`)}
+        />
+      )}
+      {codeSent ? (
+        <CodeStep core={core} email={email} onChangeAddress={() => setCodeSent(false)} />
+      ) : (
+        <EmailStep
+          core={core}
+          initialEmail={email}
+          onSent={(sentTo) => {
+            setEmail(sentTo);
+            setCodeSent(true);
+          }}
+        />
+      )}
+    </CenteredPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { alignItems: 'center', gap: spacing.gap },
+  pitch: { maxWidth: 300, marginBottom: spacing.gap },
+});

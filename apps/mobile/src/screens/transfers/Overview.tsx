@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import { colors, spacing } from '@sitecairn/design-tokens';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState, Loading } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import { layout } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { useApp } from '../../hooks/useApp';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useShown } from '../../hooks/useShown';
+
+const OBSTACLE_ICONS = {
+  paused: 'pause',
+  offline: 'offline',
+  needs_wifi: 'wifi',
+  silent: 'cloudOff',
+} as const;
+
+/** Everything above the queue: what holds it up, its totals, and what will never join it by itself. */
+export function Overview(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { library, transfers } = useApp().account;
+  const obstacle = useShown(
+    transfers,
+    (status) => status.obstacle ?? (status.serverAnswers ? null : 'silent'),
+  );
+  const loaded = useShown(library.summary, (figures) => figures.loaded);
+  const held = useShown(library.summary, ({ byState }) => byState.held);
+  const delivered = useShown(
+    library.summary,
+    ({ byState, total }) => total > 0 && byState.delivered === total,
+  );
+  const idle = useShown(library.summary, ({ byState, total }) => byState.delivered === total);
+
+  return (
+    <View style={layout.listHeader}>
+      {obstacle && (
+        <Banner
+          role="status"
+          tone="warning"
+          icon={OBSTACLE_ICONS[obstacle]}
+          title={t(`transfers.obstacle.${obstacle}.title`)}
+          body={t(`transfers.obstacle.${obstacle}.body`)}
+        />
+      )}
+      {loaded ? <Summary /> : <Loading label={t('library.loading')} />}
+      {held > 0 && (
+        <Banner tone="warning" icon="phone" body={t('transfers.held', { count: held })}>
+          <Button
+            kind="raised"
+            label={t('transfers.showHeld')}
+            onPress={() =>
+              navigation.navigate('Tabs', { screen: 'Library', params: { filter: 'held' } })
+            }
+          />
+        </Banner>
+      )}
+      {loaded && idle && (
+        <EmptyState
+          icon={delivered ? 'done' : 'transfers'}
+          tone={delivered ? 'success' : 'primary'}
+          title={t(`transfers.${delivered ? 'delivered' : 'empty'}.title`)}
+          body={t(`transfers.${delivered ? 'delivered' : 'empty'}.body`)}
+        >
+          <Button
+            kind="secondary"
+            icon="photo"
+            label={t('library.empty.action')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Capture' })}
+          />
+        </EmptyState>
+      )}
+    </View>
+  );
+}
+
+function Summary(): ReactNode {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const { account, core, format } = useApp();
+  const { library, settings, transfers } = account;
+  const link = useStore(core.connection, ({ online, wifi }) =>
+    !online ? 'offline' : wifi ? 'wifi' : 'mobileData',
+  );
+  const paused = useStore(settings, (values) => values.paused);
+  const speed = useShown(transfers, (status) => status.bytesPerSecond);
+  const { outgoingCount, outgoingBytes } = useShown(library.summary, (figures) => figures);
+  const figures = [
+    ['files', String(outgoingCount)],
+    ['bytes', format.bytes(outgoingBytes)],
+    ['speed', t('formats.perSecond', { amount: format.bytes(speed) })],
+  ] as const;
+
+  return (
+    <Card role="group" aria-label={t('transfers.summary')}>
+      <View style={styles.figures}>
+        {figures.map(([name, value]) => (
+          <View key={name} accessible style={styles.figure}>
+            <Text variant="caption" muted>
+              {t(`transfers.figure.${name}`)}
+            </Text>
+            <Text variant="header">{value}</Text>
+          </View>
+        ))}
+      </View>
+      <View style={[layout.spread, styles.footer]}>
+        <View style={layout.tightRow}>
+          <Icon
+            name={link}
+            size={18}
+            color={link === 'offline' ? colors.warning : colors.success}
+          />
+          <Text>{t(`transfers.link.${link}`)}</Text>
+        </View>
+        <Button
+          kind={paused ? 'primary' : 'secondary'}
+          icon={paused ? 'play' : 'pause'}
+          label={t(paused ? 'transfers.resume' : 'transfers.pause')}
+          onPress={() => attempt(() => settings.setPaused(!paused))}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
+  figure: { flexGrow: 1, minWidth: '28%' },
+  footer: {
+    paddingTop: spacing.wideGap,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+});
