@@ -16,6 +16,9 @@ export const sensor = freshEachTest(() => ({
   userAllows: true,
   connection: undefined as Connection | undefined,
   running: false,
+  /** A session opens the camera only for the Android activity that it was made in. */
+  activityId: 1,
+  crashed: false,
   torch: 'off',
   zoom: 1,
   onTilt: undefined as ((orientation: string) => void) | undefined,
@@ -72,9 +75,10 @@ function createController({ input }: Connection) {
 
 function createSession() {
   const started = createEvent();
+  const { activityId } = sensor;
   let wanted = false;
   function openSensor() {
-    if (!wanted || sensor.running) return;
+    if (!wanted || sensor.running || activityId !== sensor.activityId) return;
     sensor.running = true;
     started.emit();
   }
@@ -111,6 +115,7 @@ function createPhotoOutput(options: object) {
     outputOrientation: 'up',
     async capturePhoto() {
       mustBeConnected(output);
+      if (isIos && !sensor.running) sensor.crashed = true;
       const [orientation, closesBefore] = [output.outputOrientation, closeCount];
       await (sensor.developing = sensor.developing.then(nextTurn));
       if (!sensor.running || closeCount !== closesBefore) throw new Error('The camera is closed.');

@@ -1,7 +1,7 @@
 // Puts the doubles where React Native, Expo and Nitro look for native code. The libraries' own
 // JavaScript then runs unchanged on top of them.
 
-import { afterAll, afterEach, beforeEach, jest } from '@jest/globals';
+import { afterAll, beforeEach, jest } from '@jest/globals';
 import { randomBytes } from 'node:crypto';
 import { NativeModules } from 'react-native';
 import { version } from 'react-native-nitro-modules/package.json';
@@ -26,7 +26,6 @@ import {
   RNDeviceInfo,
   RNLocalize,
   setAppState,
-  system,
 } from './system';
 
 jest.unmock('react-native/Libraries/AppState/AppState');
@@ -61,6 +60,9 @@ for (const [name, value] of Object.entries(modules)) {
   Object.defineProperty(NativeModules, name, { configurable: true, value });
 }
 
+// The preset's own double of this module lacks the call.
+NativeModules.RNGestureHandlerModule.install = () => true;
+
 Object.assign(globalThis.expo.modules, {
   ExpoImageManipulator,
   ExpoMediaLibrary,
@@ -78,6 +80,8 @@ Object.defineProperties(globalThis, {
     value: jest.requireActual<{ default: unknown }>('react-native/Libraries/Network/XMLHttpRequest')
       .default,
   },
+  // Without it, react-native-get-random-values believes that it runs in a remote debugger.
+  nativeCallSyncHook: { value: () => undefined },
   // Hermes has none.
   crypto: { value: undefined, writable: true },
 });
@@ -87,5 +91,14 @@ beforeEach(() => {
   resetStates();
   emptyContainer();
 });
-afterEach(() => system.nativeTimers.forEach((timer) => clearTimeout(timer)));
 afterAll(removeContainer);
+
+// An app's timers die with its process. Here, those of its caches would keep Jest from ending.
+const timers: NodeJS.Timeout[] = [];
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply(start, self, parameters) {
+    timers.push(Reflect.apply(start, self, parameters));
+    return timers.at(-1);
+  },
+});
+afterAll(() => timers.forEach((timer) => clearTimeout(timer)));

@@ -3,7 +3,6 @@ import { freshEachTest, isIos } from './support';
 
 export const system = freshEachTest(() => ({
   serverUrl: 'https://sitecairn.invalid',
-  androidVersion: 36,
   utcOffsetMinutes: 0,
   /** The wake lock on Android, the background allowance on iOS. */
   keptAwake: false,
@@ -60,10 +59,7 @@ export const PlatformConstants = {
   getConstants: () => ({
     isTesting: true,
     reactNativeVersion: { major: 0, minor: 86, patch: 0 },
-    osVersion: '26.1',
-    get Version() {
-      return system.androidVersion;
-    },
+    ...(isIos ? { osVersion: '26.1' } : { Version: 36 }),
   }),
 };
 

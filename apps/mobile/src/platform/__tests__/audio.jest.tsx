@@ -12,6 +12,7 @@ import { system } from '@sitecairn/test/doubles/native/system';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { join } from 'node:path';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 import type { PlayerHandle } from '../../services';
 import { createMicrophone } from '../media/microphone';
 import { AudioSessionKeeper, Player } from '../media/Player';
@@ -50,7 +51,7 @@ describe('the microphone', () => {
   it.each([32, 33])(
     'asks to notify once where that is needed, and records after a no (API %d)',
     async (version) => {
-      system.androidVersion = version;
+      jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
       const microphone = createMicrophone();
       for (const name of ['1.aac', '2.aac']) {
         const recording = await microphone.start(name, jest.fn());

@@ -11,8 +11,7 @@ import type { ViewfinderProps } from '../../services';
 import { createCamera } from '../camera/camera';
 import { createViewfinder } from '../camera/Viewfinder';
 
-function showViewfinder(initial: Partial<ViewfinderProps> = {}) {
-  const camera = createCamera();
+function showViewfinder(initial: Partial<ViewfinderProps> = {}, camera = createCamera()) {
   const Viewfinder = createViewfinder(camera);
   const [onReady, onError] = [jest.fn(), jest.fn()];
   let props: ViewfinderProps = {
@@ -87,6 +86,18 @@ describe('the viewfinder', () => {
     expect(sensor.connection?.outputs[0]?.output.options).toMatchObject({ enableAudio: false });
   });
 
+  it('opens again after the user has closed the app and its process has lived on', async () => {
+    const camera = createCamera();
+    const before = showViewfinder({}, camera);
+    await before.ready();
+    before.unmount();
+    sensor.activityId += 1;
+    const after = showViewfinder({}, camera);
+    await after.ready();
+    await after.takePhoto('photo.jpg');
+    expect(sensor.photos).toHaveLength(1);
+  });
+
   it('reports a camera that cannot be opened, and captures nothing with it', async () => {
     sensor.permissions.camera = 'denied';
     const view = showViewfinder({ mode: 'video' });
@@ -129,6 +140,14 @@ describe('photos', () => {
     sensor.onTilt?.('left');
     await Promise.all([upright, view.takePhoto('2.jpg')]);
     expect(sensor.photos).toEqual(['up', 'left']);
+  });
+
+  it('refuses a press that comes after the camera has stopped, without asking the camera', async () => {
+    const view = await openViewfinder();
+    view.change({ active: false });
+    await eventually(() => expect(sensor.running).toBe(false));
+    await expect(view.takePhoto('late.jpg')).rejects.toThrow('not open');
+    expect(sensor.crashed).toBe(false);
   });
 
   it('rejects a photo that cannot be written, and frees its buffer', async () => {

@@ -3,6 +3,7 @@ import {
   type CameraController,
   type CameraOrientation,
   type CameraOutput,
+  type CameraPreviewOutput,
   type CameraSession,
   type InterruptionReason,
   VisionCamera,
@@ -17,7 +18,8 @@ const STOP_CAUSES: Partial<Record<InterruptionReason, SystemStop>> = {
 };
 
 interface RigSetup extends Pick<ViewfinderProps, 'facing' | 'onReady' | 'onError'> {
-  outputs: CameraOutput[];
+  preview: CameraPreviewOutput;
+  output: CameraOutput;
   /** The camera is released only once this has resolved. */
   beforeClose(): Promise<void>;
 }
@@ -25,7 +27,8 @@ interface RigSetup extends Pick<ViewfinderProps, 'facing' | 'onReady' | 'onError
 export interface CameraRig {
   open(setup: RigSetup): Release;
   adjust(settings: LensSettings): void;
-  isRunning(): boolean;
+  /** A capture from an output that is not fed crashes the app on iOS, and may hang on Android. */
+  isFeeding(output: CameraOutput): boolean;
   /** How the phone is held. The screen itself stays in portrait. */
   orientation(): CameraOrientation;
   /** Why the system is keeping the camera from us, where it has said. */
@@ -39,6 +42,8 @@ export interface CameraRig {
 export function createCameraRig(): CameraRig {
   const tilt = VisionCamera.createOrientationManager('device');
   let session: CameraSession | undefined;
+  let sessionPreview: CameraPreviewOutput | undefined;
+  let fedOutput: CameraOutput | undefined;
   let current: { setup: RigSetup; controller?: CameraController } | undefined;
   let lens: LensSettings = { torch: false, zoom: 1 };
   let orientation: CameraOrientation = 'up';
@@ -69,8 +74,16 @@ export function createCameraRig(): CameraRig {
 
   async function connect(opening: NonNullable<typeof current>): Promise<void> {
     if (current !== opening) return;
-    const { facing, outputs } = opening.setup;
-    session ??= await createSession();
+    const { facing, preview } = opening.setup;
+    // On Android a session dies with its activity, while this code runs on. A new view gets a new one.
+    if (!session || sessionPreview !== preview) {
+      await session?.stop();
+      await session?.configure([]);
+      session = await createSession();
+      sessionPreview = preview;
+    }
+    // The first output has the most say in the choice of resolution.
+    const outputs = [opening.setup.output, preview];
     const [controller] = await session.configure([
       {
         input: facing,
@@ -82,12 +95,16 @@ export function createCameraRig(): CameraRig {
     tilt.startOrientationUpdates((held) => void (orientation = held));
     await session.start();
     opening.controller = controller;
+    fedOutput = opening.setup.output;
     // On Android the camera opens only later, and the listener hears of it.
     if (session.isRunning) onRunning();
   }
 
   async function disconnect({ beforeClose }: RigSetup): Promise<void> {
     await beforeClose();
+    fedOutput = undefined;
+    // The next setup is already waiting, and takes over the running session.
+    if (current) return;
     tilt.stopOrientationUpdates();
     await session?.stop();
   }
@@ -109,7 +126,7 @@ export function createCameraRig(): CameraRig {
       lens = settings;
       applyLens();
     },
-    isRunning: () => Boolean(current?.controller && session?.isRunning),
+    isFeeding: (output) => output === fedOutput && session?.isRunning === true,
     orientation: () => orientation,
     interruption: () => interruption,
   };

@@ -50,7 +50,9 @@ export function createCamera(): PhoneCamera {
   let lastTake: Promise<VideoTake | undefined> | undefined;
 
   async function savePhoto(file: string): Promise<void> {
-    if (!photoOutput) throw new Error('The camera is not open for photos.');
+    if (!photoOutput || !rig.isFeeding(photoOutput)) {
+      throw new Error('The camera is not open for photos.');
+    }
     photoOutput.outputOrientation = rig.orientation();
     const photo = await photoOutput.capturePhoto({ flashMode: 'off' }, {});
     // Android has few buffers, and takes no more photos while they are held.
@@ -66,11 +68,10 @@ export function createCamera(): PhoneCamera {
 
   return {
     adjust: rig.adjust,
-    open({ mode, withSound, preview, ...setup }) {
+    open({ mode, withSound, ...setup }) {
       videoOutput = mode === 'video' ? createVideoOutput(withSound) : undefined;
       const output = videoOutput ?? (photoOutput ??= createPhotoOutput());
-      // The first output has the most say in the choice of resolution.
-      return rig.open({ ...setup, outputs: [output, preview], beforeClose: finishCaptures });
+      return rig.open({ ...setup, output, beforeClose: finishCaptures });
     },
     port: {
       photoMimeType: 'image/jpeg',
@@ -82,9 +83,9 @@ export function createCamera(): PhoneCamera {
       video: {
         mimeType: Platform.OS === 'ios' ? 'video/quicktime' : 'video/mp4',
         async start(path) {
-          // Android would wait for ever for a closed camera's first frame.
-          if (!videoOutput || !rig.isRunning())
+          if (!videoOutput || !rig.isFeeding(videoOutput)) {
             throw new Error('The camera is not open for video.');
+          }
           videoOutput.outputOrientation = rig.orientation();
           const started = startVideoTake(videoOutput, inLibrary(path), rig.interruption);
           lastTake = started.catch(() => undefined);

@@ -13,7 +13,7 @@ function levelOf(dbfs: number): number {
   return Math.min(1, Math.max(0, 1 - dbfs / METER_FLOOR_DBFS));
 }
 
-/** Recording works whatever the answer, but its notification and Stop button need a yes. */
+/** Recording works whatever the answer, but its notification shows only after a yes. */
 async function askToNotify(): Promise<void> {
   if (Platform.OS !== 'android' || Platform.Version < ANDROID_13) return;
   await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS').catch(reportError);

@@ -41,6 +41,7 @@ export function createShare(scratchSwept: Promise<void>): Services['share'] {
       });
       // An Android app may read the file long after the sheet has closed. The next launch removes it.
       mayBeInUse = Platform.OS === 'android';
+      // Many Android apps give no answer, which reads as a closed sheet. That errs on the safe side.
       return success;
     } finally {
       if (!mayBeInUse) await removeAt(folder).catch(reportError);

@@ -8,7 +8,8 @@ import { factsAt, removeAt } from '../storage/disk';
 import { fileUriOf, pathOfFileUri } from '../storage/file-uri';
 import { inLibrary } from '../storage/library-path';
 
-const LONG_SIDE_PIXELS = 320;
+/** In one step, Android would skip most of the pixels and leave a grainy picture. */
+const LONG_SIDE_STEPS = [1280, 640, 320];
 /** The second is for gravel and foliage, which compress badly. */
 const QUALITIES = [0.7, 0.3];
 
@@ -21,7 +22,8 @@ async function shrink(pictureUri: string, target: string): Promise<void> {
     const full = await context.renderAsync();
     held.push(full);
     const longSide = full.width >= full.height ? 'width' : 'height';
-    const small = await context.resize({ [longSide]: LONG_SIDE_PIXELS }).renderAsync();
+    for (const pixels of LONG_SIDE_STEPS) context.resize({ [longSide]: pixels });
+    const small = await context.renderAsync();
     held.push(small);
 
     for (const compress of QUALITIES) {
