@@ -60,5 +60,6 @@ async function compile(app: string, bundle: string): Promise<void> {
     'hermesc',
     hermesc,
   );
-  await run(app, program, ['-w', '-O', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
+  // Optimising takes far longer, and refuses no further source.
+  await run(app, program, ['-w', '-O0', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
 }
