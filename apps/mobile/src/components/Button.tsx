@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.7 },
   iconButton: { width: sizes.touch, height: sizes.touch, borderRadius: radii.pill },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
-  cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '36%', maxWidth: '100%' },
 });

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useContentPadding } from '../hooks/useClearance';
+import { useScrollEdge } from '../hooks/useScrollEdge';
 import { CardSlice } from './Card';
 
 /** The list lays out every entry that it is given, so it gets more only as the user scrolls. */
@@ -87,6 +88,7 @@ export function GroupedList<G, Row>({
   return (
     <FlashList
       {...list}
+      {...useScrollEdge()}
       data={entries}
       renderItem={renderItem}
       keyExtractor={keyOfEntry}

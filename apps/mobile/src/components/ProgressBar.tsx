@@ -29,7 +29,12 @@ export function ProgressBar({ label, value, total, color = colors.primary }: Pro
       style={styles.track}
     >
       {value > 0 && (
-        <View style={[styles.fill, { width: `${percent}%`, backgroundColor: color }]} />
+        <View
+          style={[
+            styles.fill,
+            { width: `${Math.min(1, value / total) * 100}%`, backgroundColor: color },
+          ]}
+        />
       )}
     </View>
   );

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useContentPadding } from '../hooks/useClearance';
+import { useScrollEdge } from '../hooks/useScrollEdge';
 import { Bulletins } from './bulletins/Bulletins';
 import { RecordingBar } from './bulletins/RecordingBar';
 import { IconButton } from './Button';
@@ -65,7 +66,9 @@ export function ScrollScreen({ children, ...header }: Props): ReactNode {
   const padding = useContentPadding();
   return (
     <Screen {...header}>
-      <ScrollView contentContainerStyle={[styles.cards, padding]}>{children}</ScrollView>
+      <ScrollView {...useScrollEdge()} contentContainerStyle={[styles.cards, padding]}>
+        {children}
+      </ScrollView>
     </Screen>
   );
 }
@@ -79,7 +82,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
   },
   pushedHeader: { paddingLeft: spacing.tight },
-  bulletins: { flexGrow: 0, flexShrink: 0, maxHeight: '42%' },
+  bulletins: { flexGrow: 0, flexShrink: 0, maxHeight: '46%' },
   gutters: { paddingHorizontal: spacing.gutter },
   cards: { gap: spacing.section, paddingTop: spacing.tight },
 });

@@ -9,6 +9,7 @@ import {
 } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { layout } from '../components/layout';
 import { useApp } from '../hooks/useApp';
@@ -21,13 +22,16 @@ import { TabBar } from './TabBar';
 
 /** A tab mounts when it is first opened, and then keeps its place. */
 function TabNavigator({ children }: { children: ReactNode }): ReactNode {
-  const { services } = useApp();
+  const { account, services } = useApp();
+  const saving = useStore(account.intake, ({ savingCount }) => savingCount > 0);
   const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(TabRouter, {
     children,
   });
   const current = state.routeNames[state.index] as keyof TabRoutes;
   const [opened, setOpened] = useState<string[]>([current]);
   if (!opened.includes(current)) setOpened([...opened, current]);
+  // A burst of photos may still need the camera's view, so it stays under the next tab until then.
+  const isDrawn = (name: string): boolean => name === current || (name === 'Capture' && saving);
 
   return (
     <NavigationContent>
@@ -38,7 +42,7 @@ function TabNavigator({ children }: { children: ReactNode }): ReactNode {
             <View
               key={key}
               aria-hidden={name !== current}
-              style={[StyleSheet.absoluteFill, name !== current && styles.hidden]}
+              style={[StyleSheet.absoluteFill, !isDrawn(name) && styles.hidden]}
             >
               <ErrorBoundary onError={services.reportError}>
                 {descriptors[key]?.render()}

@@ -50,7 +50,11 @@ export function WatchPrompt(): ReactNode {
             label={t('notices.watch.change')}
             onPress={() => navigation.navigate('ProjectPicker', { refile: captureIds })}
           />
-          <Button label={t('notices.watch.keep')} onPress={() => attempt(watchPrompt.confirm)} />
+          <Button
+            label={t('notices.watch.keep')}
+            aria-label={t('notices.watch.keepProject')}
+            onPress={() => attempt(watchPrompt.confirm)}
+          />
         </ButtonRow>
       </Banner>
     </View>

@@ -1,5 +1,5 @@
 import { ApiError } from '@sitecairn/api-client';
-import { CREDITS_PER_MONTH, CREDITS_PER_WEEK, MAX_QUESTION_LENGTH } from '@sitecairn/contracts';
+import { MAX_QUESTION_LENGTH } from '@sitecairn/contracts';
 import { spacing } from '@sitecairn/design-tokens';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useRef, useState } from 'react';
@@ -13,7 +13,7 @@ import { layout } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { useApp } from '../../hooks/useApp';
-import { useFreshProfile } from '../../hooks/useFreshProfile';
+import { creditsLeft, useFreshProfile } from '../../hooks/useFreshProfile';
 import { failureSentence } from '../../i18n/failure';
 import { SHOWS_OWN_FAILURE } from '../../stores/query-client';
 import { Conversation, type Exchange, Suggestions } from './Conversation';
@@ -21,7 +21,7 @@ import { Conversation, type Exchange, Suggestions } from './Conversation';
 export function AssistantScreen(): ReactNode {
   const { t } = useTranslation();
   const { account, format } = useApp();
-  const { creditsMonth, creditsWeekUsed } = useFreshProfile();
+  const credits = creditsLeft(useFreshProfile());
   const scroller = useRef<ScrollView>(null);
   const [typed, setTyped] = useState('');
   const [exchanges, setExchanges] = useState<Exchange[]>([]);
@@ -33,10 +33,6 @@ export function AssistantScreen(): ReactNode {
     },
     meta: SHOWS_OWN_FAILURE,
   });
-  const creditsLeft = Math.min(
-    CREDITS_PER_MONTH - creditsMonth,
-    CREDITS_PER_WEEK - creditsWeekUsed,
-  );
   const creditsReturnAt =
     error instanceof ApiError && error.code === 'credits_exhausted' && error.retryAt;
   const started = exchanges.length > 0;
@@ -48,7 +44,7 @@ export function AssistantScreen(): ReactNode {
   return (
     <Screen
       title={t('assistant.title')}
-      subtitle={t('assistant.creditsLeft', { count: creditsLeft })}
+      subtitle={t('assistant.creditsLeft', { count: credits.week })}
     >
       <ScrollView
         ref={scroller}

@@ -14,7 +14,7 @@ const SAMPLE_MS = 100;
 const BAR_WIDTH = 4;
 const METER_HEIGHT = 64;
 /** The height that each part needs with those before it. Banners leave a small phone less. */
-const ROOM_FOR = { timer: 56, meter: 140, hint: 200 };
+const ROOM_FOR = { timer: 56, toast: 132, meter: 212, hint: 280 };
 
 export function AudioStage({ recording }: { recording: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function AudioStage({ recording }: { recording: boolean }): ReactNode {
   return (
     <View
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
-      style={[layout.centered, styles.stage]}
+      style={[layout.centered, styles.stage, room >= ROOM_FOR.toast && styles.aboveToast]}
     >
       {room >= ROOM_FOR.timer && (
         <Text role="timer" variant="timer" color={cameraColors.text} allowFontScaling={false}>
@@ -92,6 +92,7 @@ function LevelMeter({ recording }: { recording: boolean }): ReactNode {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, gap: spacing.wideGap },
+  aboveToast: { paddingBottom: 76 },
   hint: { maxWidth: 260 },
   meter: { flexDirection: 'row', alignItems: 'center', gap: 3, height: METER_HEIGHT },
   bar: { width: BAR_WIDTH, borderRadius: radii.pill, backgroundColor: cameraColors.accent },

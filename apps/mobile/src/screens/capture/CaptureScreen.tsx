@@ -16,7 +16,7 @@ import { CameraView } from './CameraView';
 import { CaptureWarnings } from './CaptureWarnings';
 import { LastCapture, SavedToast } from './LastCapture';
 import { ModeTabs } from './ModeTabs';
-import { LocationPill, ProjectChip, VideoTimer } from './Readouts';
+import { LocationPill, ProjectChip, RecordingPill, VideoTimer } from './Readouts';
 import { Shutter } from './Shutter';
 import { useCamera } from './useCamera';
 import { useCaptureAccess } from './useCaptureAccess';
@@ -40,7 +40,7 @@ export function CaptureScreen({ inSight }: { inSight: boolean }): ReactNode {
   const usesCamera = mode !== 'audio' && access.hasCamera;
   const camera = useCamera({
     mode: mode === 'photo' ? 'photo' : 'video',
-    active: usesCamera && inSight,
+    active: usesCamera && access.mayCapture && inSight,
     withSound: access.hasMicrophone,
     inUse: filming || presses > answered,
     onScreen,
@@ -69,6 +69,7 @@ export function CaptureScreen({ inSight }: { inSight: boolean }): ReactNode {
         <View style={[layout.passThrough, styles.line]}>
           <LocationPill />
           {filming && <VideoTimer />}
+          {recordingType === 'audio' && <RecordingPill />}
         </View>
       </View>
 

@@ -1,6 +1,6 @@
 import type { CaptureType } from '@sitecairn/contracts';
 import { spacing } from '@sitecairn/design-tokens';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -21,14 +21,19 @@ interface Props {
 }
 
 /** What stands in the way of a capture, or takes something from it. */
-export function CaptureWarnings({ mode, denied, onRestartCamera }: Props): ReactNode {
+export function CaptureWarnings({ mode, denied: allDenied, onRestartCamera }: Props): ReactNode {
   const { t } = useTranslation();
   const { core, format, services } = useApp();
   const attempt = useAttempt();
   const filming = useIsFilming();
   const { level, freeBytes } = useShown(core.space, (space) => space);
+  // Capturing works despite these two, so the user may clear them off the picture.
+  const [acceptsNoLocation, acceptNoLocation] = useState(false);
+  const [acceptsLowSpace, acceptLowSpace] = useState(false);
+  const denied = allDenied.filter((name) => name !== 'location' || !acceptsNoLocation);
+  const shortOfSpace = level === 'full' || (level === 'low' && !acceptsLowSpace);
   const [firstDenied] = denied;
-  if (!firstDenied && !onRestartCamera && level === 'ample') return null;
+  if (!firstDenied && !onRestartCamera && !shortOfSpace) return null;
 
   const effectOf = (name: PermissionName): string =>
     t(`capture.denied.effect.${name === 'microphone' && mode === 'video' ? 'sound' : name}`);
@@ -50,10 +55,11 @@ export function CaptureWarnings({ mode, denied, onRestartCamera }: Props): React
           />
         </Banner>
       )}
-      {level !== 'ample' && (
+      {shortOfSpace && (
         <Banner
           tone={level === 'full' ? 'danger' : 'warning'}
           icon="storage"
+          onDismiss={level === 'low' ? () => acceptLowSpace(true) : undefined}
           title={t(`capture.space.${level}`)}
           body={t('capture.space.advice', { free: format.bytes(freeBytes ?? 0) })}
         />
@@ -63,6 +69,7 @@ export function CaptureWarnings({ mode, denied, onRestartCamera }: Props): React
           role="alert"
           tone="warning"
           icon={ICONS[firstDenied]}
+          onDismiss={firstDenied === 'location' ? () => acceptNoLocation(true) : undefined}
           title={t(`capture.denied.title.${denied.length > 1 ? 'several' : firstDenied}`)}
           body={denied.map(effectOf).join(' ')}
         >

@@ -95,6 +95,18 @@ export function VideoTimer(): ReactNode {
   );
 }
 
+export function RecordingPill(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.pill}>
+      <RecordingDot />
+      <Text variant="label" color={cameraColors.text} maxFontSizeMultiplier={FIXED_CONTROL_SCALE}>
+        {t('capture.recording')}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',

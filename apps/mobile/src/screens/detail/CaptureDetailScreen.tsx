@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { type Capture, wireRecordOf } from '@sitecairn/capture-core';
 import { dayOf } from '@sitecairn/contracts';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { MediaPreview } from '../../components/media/MediaPreview';
-import { DigestCard } from '../../components/record/DigestCard';
 import { InterruptionBanner } from '../../components/record/InterruptionBanner';
 import { RecordFacts } from '../../components/record/RecordFacts';
 import { ScrollScreen } from '../../components/Screen';
@@ -26,10 +25,20 @@ import { Verify } from './Verify';
 export function CaptureDetailScreen({ route }: ScreenProps<'CaptureDetail'>): ReactNode {
   const { t } = useTranslation();
   const { account, format } = useApp();
-  const capture = useCapture(route.params.id);
-  if (!capture) return null;
+  const { id } = route.params;
+  const capture = useCapture(id);
 
-  const { id, capturedAt } = capture;
+  // This screen tells of the interruption itself.
+  useEffect(() => {
+    const { notices } = account;
+    if (
+      notices.getState().some((notice) => notice.kind === 'interrupted' && notice.captureId === id)
+    )
+      notices.dismiss('interrupted');
+  }, [account, id]);
+
+  if (!capture) return null;
+  const { capturedAt } = capture;
   const record = wireRecordOf(capture);
   const uri = account.library.mediaUri(capture);
   return (
@@ -45,9 +54,7 @@ export function CaptureDetailScreen({ route }: ScreenProps<'CaptureDetail'>): Re
       )}
       <InterruptionBanner record={record} />
       <StateCard capture={capture} />
-      <DigestCard sha256={capture.sha256}>
-        <Verify capture={capture} />
-      </DigestCard>
+      <Verify capture={capture} />
       <RecordFacts record={record} projectName={capture.projectName} />
       <CaptureActions capture={capture} />
       <History entries={capture.history} />

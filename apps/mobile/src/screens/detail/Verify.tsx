@@ -4,20 +4,31 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { DigestCard } from '../../components/record/DigestCard';
 import { Text } from '../../components/Text';
 import { useApp } from '../../hooks/useApp';
 
+/** The digest, and the check of the file against it. */
 export function Verify({ capture }: { capture: Capture }): ReactNode {
   const { t } = useTranslation();
   const { actions } = useApp().account;
-  const {
-    data: verdict,
-    isPending,
-    mutate,
-  } = useMutation({ mutationFn: () => actions.verify(capture) });
+  const verify = useMutation({ mutationFn: () => actions.verify(capture) });
+  const verdict = verify.data;
   const deleted = capture.localFile === 'deleted';
   return (
-    <>
+    <DigestCard
+      sha256={capture.sha256}
+      action={
+        <Button
+          kind="secondary"
+          icon="verify"
+          label={t('detail.verify')}
+          disabled={deleted}
+          busy={verify.isPending}
+          onPress={verify.mutate}
+        />
+      }
+    >
       {verdict && !deleted && (
         <Banner
           role="status"
@@ -26,19 +37,11 @@ export function Verify({ capture }: { capture: Capture }): ReactNode {
           body={t(`detail.verdict.${verdict}.body`)}
         />
       )}
-      <Button
-        kind="secondary"
-        icon="verify"
-        label={t('detail.verify')}
-        disabled={deleted}
-        busy={isPending}
-        onPress={mutate}
-      />
       {deleted && (
         <Text variant="caption" muted centered>
           {t('detail.cannotVerify')}
         </Text>
       )}
-    </>
+    </DigestCard>
   );
 }

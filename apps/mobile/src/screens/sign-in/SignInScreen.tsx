@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
+import { Promises } from './Promises';
 
 interface Props {
   core: Core;
@@ -59,11 +60,12 @@ export function SignInScreen({ core, session }: Props): ReactNode {
           }}
         />
       )}
+      {!codeSent && !cause && !typing && <Promises />}
     </CenteredPage>
   );
 }
 
 const styles = StyleSheet.create({
   brand: { alignItems: 'center', gap: spacing.gap },
-  pitch: { maxWidth: 300, marginBottom: spacing.gap },
+  pitch: { maxWidth: 230 },
 });

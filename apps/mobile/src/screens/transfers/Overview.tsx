@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Card, RowCard } from '../../components/Card';
 import { EmptyState, Loading } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
+import { LinkRow } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useApp } from '../../hooks/useApp';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -52,15 +53,17 @@ export function Overview(): ReactNode {
       )}
       {loaded ? <Summary /> : <Loading label={t('library.loading')} />}
       {held > 0 && (
-        <Banner tone="warning" icon="phone" body={t('transfers.held', { count: held })}>
-          <Button
-            kind="raised"
-            label={t('transfers.showHeld')}
+        <RowCard>
+          <LinkRow
+            icon="phone"
+            tone="warning"
+            title={t('transfers.held', { count: held })}
+            caption={t('transfers.fileHeld', { count: held })}
             onPress={() =>
               navigation.navigate('Tabs', { screen: 'Library', params: { filter: 'held' } })
             }
           />
-        </Banner>
+        </RowCard>
       )}
       {loaded && idle && (
         <EmptyState
@@ -95,7 +98,10 @@ function Summary(): ReactNode {
   const figures = [
     ['files', String(outgoingCount)],
     ['bytes', format.bytes(outgoingBytes)],
-    ['speed', t('formats.perSecond', { amount: format.bytes(speed) })],
+    [
+      'speed',
+      speed > 0 ? t('formats.perSecond', { amount: format.bytes(speed) }) : t('transfers.noSpeed'),
+    ],
   ] as const;
 
   return (
