@@ -53,6 +53,8 @@ export async function startPageServer(
   port: number,
   onStop: OnStop,
 ): Promise<string> {
+  // Vite follows the shell's NODE_ENV, and its hot reloading breaks the page under any other.
+  process.env.NODE_ENV = 'development';
   const additions: InlineConfig = {
     // Vite leaves libraries alone only under a folder of this name.
     cacheDir: join(dataFolder, 'node_modules', '.vite'),

@@ -6,7 +6,7 @@ import { type Disk, FILES_URL } from './opfs';
 
 /** The file port, with what cameras and recorders need in order to write into it. */
 export interface BrowserFiles extends FileStore, Pick<Disk, 'open' | 'append'> {
-  /** Replaces any file at `path`. */
+  /** Replaces any file at `path`. The new one appears whole or not at all. */
   write(path: string, bytes: Blob): Promise<void>;
 }
 
@@ -38,8 +38,10 @@ export async function openFileStore(root: string): Promise<BrowserFiles> {
     uriOf: (path) =>
       location.origin + FILES_URL + at(path).split('/').map(encodeURIComponent).join('/'),
     async write(path, bytes) {
+      const draft = `${crypto.randomUUID()}.draft`;
+      await disk.append(draft, bytes);
       await disk.remove(at(path));
-      await disk.append(at(path), bytes);
+      await disk.move(draft, at(path));
     },
     async freeBytes() {
       const { quota = 0, usage = 0 } = await navigator.storage.estimate();

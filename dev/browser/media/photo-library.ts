@@ -10,7 +10,7 @@ export const photoLibrary: PhotoLibrary = {
   async add(_type, path) {
     if (conditions.getState().photos !== 'granted')
       throw new Error('The photo library is not allowed.');
-    await photoLibraryFiles.append(`${Date.now()}-${nameOf(path)}`, await appFiles.open(path));
+    await photoLibraryFiles.write(`${Date.now()}-${nameOf(path)}`, await appFiles.open(path));
     signal('photoAdded');
   },
 };

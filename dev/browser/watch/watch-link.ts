@@ -13,8 +13,7 @@ async function deliver(manifest: WatchManifest): Promise<void> {
   if (await appFiles.stat(`${path}.json`)) return;
   await appFiles.makeFolder(WATCH_INBOX_FOLDER);
   await appFiles.write(`${path}.media`, await watchFiles.open(manifest.captureId));
-  await appFiles.write(`${path}.part`, new Blob([JSON.stringify(manifest)]));
-  await appFiles.move(`${path}.part`, `${path}.json`);
+  await appFiles.write(`${path}.json`, new Blob([JSON.stringify(manifest)]));
 }
 
 /** One exchange at a time. While the watch is out of reach, nothing crosses either way. */

@@ -21,13 +21,14 @@ interface Fixtures {
   pageErrors: string[];
 }
 
+/** Chromium logs each cut or refused request, and react-native-web each use of Android's back button. */
+const NOT_THE_APPS = /^(Failed to load resource|BackHandler is not supported on web)/;
+
 export function collectErrors(context: BrowserContext, errors: string[]) {
   context.on('weberror', (event) => errors.push(event.error().stack || String(event.error())));
   context.on('console', (message) => {
-    // Chromium itself logs each request that is cut or refused.
     const text = message.text();
-    if (message.type() === 'error' && !text.startsWith('Failed to load resource'))
-      errors.push(text);
+    if (message.type() === 'error' && !NOT_THE_APPS.test(text)) errors.push(text);
   });
 }
 

@@ -43,6 +43,9 @@ export function createPhone(page: Page, api: TestApi, account: TestAccount) {
   const signal = (name: 'incomingCall' | 'revisit' | 'forceQuit') =>
     evaluate((standIns, which) => standIns.signal(which), name);
 
+  const uriOf = ({ localPath }: Capture) =>
+    evaluate(({ appFiles }, path) => appFiles.uriOf(path), localPath);
+
   async function relaunch() {
     await page.reload();
     await launched();
@@ -102,11 +105,17 @@ export function createPhone(page: Page, api: TestApi, account: TestAccount) {
       expect
         .poll(() => evaluate(({ recordedMs }) => recordedMs()), { intervals: [200] })
         .toBeGreaterThanOrEqual(ms),
+    uriOf,
     /** Decodes all of a capture's sound. */
-    decode: (capture: Capture) =>
-      evaluate(
-        ({ decodeSound, ports }, path) => decodeSound(ports.files.uriOf(path)),
-        capture.localPath,
-      ),
+    decode: async (capture: Capture) =>
+      evaluate(({ decodeSound }, uri) => decodeSound(uri), await uriOf(capture)),
+    /** By the browser's own SHA-256, which the app does not use. */
+    async digestOf(uri: string) {
+      const digest = await page.evaluate(async (from) => {
+        const bytes = await (await fetch(from, { cache: 'no-store' })).arrayBuffer();
+        return [...new Uint8Array(await crypto.subtle.digest('SHA-256', bytes))];
+      }, uri);
+      return Buffer.from(digest).toString('hex');
+    },
   };
 }

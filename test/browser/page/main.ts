@@ -1,4 +1,5 @@
 import type { Core } from '@sitecairn/capture-core';
+import { appFiles } from '@sitecairn/dev/browser/files/volumes';
 import { addLargeVideo } from '@sitecairn/dev/browser/media/large-video';
 import { listPhotoLibrary } from '@sitecairn/dev/browser/media/photo-library';
 import { launchPhone } from '@sitecairn/dev/browser/phone/launch';
@@ -41,6 +42,7 @@ const standIns = {
   core: () => core,
   launched: () => launched,
   account,
+  appFiles,
   ports,
   services,
   conditions,

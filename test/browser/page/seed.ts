@@ -9,7 +9,6 @@ import { recordsOf } from '../../../packages/capture-core/src/account/account-st
 import { openCredentials } from '../../../packages/capture-core/src/account/credentials';
 import * as paths from '../../../packages/capture-core/src/captures/paths';
 import { newCapture } from '../../../packages/capture-core/src/captures/transition';
-import { batchesOf } from '../../../packages/capture-core/src/support/batches';
 import { encodeStored } from '../../../packages/capture-core/src/support/stored-format';
 import { localTime } from '../../../packages/capture-core/src/support/time';
 import videoUrl from '../../samples/fragmented.mp4?url';
