@@ -70,6 +70,7 @@ describe('index.csv', () => {
     // A folder in its place refuses even root, on every system, as Excel's lock does on Windows.
     renameSync(day.path('index.csv'), day.path('../open.csv'));
     mkdirSync(day.path('index.csv'));
+    await day.add();
     const { fileName } = await day.add();
     expect(day.warnings).toEqual(['index_locked']);
     expect(day.read('SHA256SUMS')).toContain(fileName);

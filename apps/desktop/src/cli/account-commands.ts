@@ -1,5 +1,5 @@
 import { createInterface } from 'node:readline';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import { type ApiClient, createApiClient, isRefusal } from '@sitecairn/api-client';
 import { emailSchema, signInCodeSchema, type SignInReply } from '@sitecairn/contracts';
 import { Problem, problemOf } from '../problems';
@@ -10,6 +10,12 @@ import { checked, serverFrom } from './typed-input';
 
 const TRIES_AT_A_TERMINAL = 3;
 const PIPE_GRACE_MS = 200;
+
+/** The extra turn lets input be read even if a busy computer spent the whole pause elsewhere. */
+async function pipeGrace(): Promise<void> {
+  await sleep(PIPE_GRACE_MS);
+  await setImmediate();
+}
 
 async function askForCode(api: ApiClient, email: string): Promise<SignInReply> {
   const { stdin, stdout } = process;
@@ -23,7 +29,7 @@ async function askForCode(api: ApiClient, email: string): Promise<SignInReply> {
   try {
     let line = nextLine();
     // `echo 123456 | signin` brings a code that was mailed earlier. A new one would replace it.
-    const isAtHand = !stdin.isTTY && (await Promise.race([line, sleep(PIPE_GRACE_MS, '')]));
+    const isAtHand = !stdin.isTTY && (await Promise.race([line, pipeGrace()]));
     if (!isAtHand) {
       await api.requestCode(email);
       say(`A six-digit code was sent to ${email}.`);
@@ -32,6 +38,7 @@ async function askForCode(api: ApiClient, email: string): Promise<SignInReply> {
       if (stdin.isTTY) reader.prompt();
       const typed = await line;
       if (typed === undefined) {
+        if (stdin.isTTY) say('');
         throw new Problem('bad_input', 'No code was given. Run this again and type or pipe it in.');
       }
       try {

@@ -61,6 +61,7 @@ export function createReporter(): Reporter {
         case 'delivered': {
           const { project, item, path } = event;
           said.delete(project.id);
+          said.delete(undefined);
           const size = prettyBytes(item.capture.sizeBytes);
           say(`${project.name}: delivered ${relative(project.folder, path)} (${size})`);
           break;

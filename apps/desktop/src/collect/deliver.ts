@@ -1,8 +1,8 @@
-import { rename, rm } from 'node:fs/promises';
+import { rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { isRefusal } from '@sitecairn/api-client';
 import { dayOf, type RelayItem } from '@sitecairn/contracts';
-import { hashFile, makeFolder } from '../folder/disk';
+import { hashFile, ifPresent, makeFolder } from '../folder/disk';
 import { MEDIA_FOLDER, type ProjectFolder, RECORDS_FOLDER, workFolderOf } from '../folder/layout';
 import type { Ledger } from '../folder/ledger';
 import type { FolderLock } from '../folder/lock';
@@ -33,6 +33,12 @@ function recordOf(
   };
 }
 
+async function makeDayFolder(dayFolder: string): Promise<void> {
+  const recordsFolder = join(dayFolder, RECORDS_FOLDER);
+  if (await ifPresent(stat(recordsFolder))) return;
+  for (const folder of [dirname(dayFolder), dayFolder, recordsFolder]) await makeFolder(folder);
+}
+
 /**
  * One attempt at one capture. The receipt deletes the relay's copy, so it comes last, and every step
  * before it takes up whatever a killed attempt left. Resolves to the saved file's path.
@@ -49,8 +55,6 @@ export async function deliver(
   const dayFolder = join(project.folder, MEDIA_FOLDER, day);
   const workPath = join(workFolderOf(project), capture.captureId);
   const partPath = `${workPath}.part`;
-  const report = (sha256: string): Promise<void> =>
-    run.api.confirmReceipt(item.key, sha256, { signal, timeout: run.stallMs });
 
   let placement = await findPlacement(dayFolder, capture, signal);
   if (!placement.isSaved) {
@@ -59,7 +63,7 @@ export async function deliver(
     if (sha256 !== capture.sha256) {
       await rm(partPath, { force: true });
       // The server refuses this digest and checks its own copy. If that is bad, the phone resends.
-      await report(sha256).catch((error: unknown) => {
+      await run.sendReceipt(item, sha256).catch((error: unknown) => {
         if (!isRefusal(error, 'integrity')) throw error;
       });
       throw new Problem('integrity', 'The download did not match its digest and was discarded.');
@@ -70,9 +74,7 @@ export async function deliver(
 
   const path = join(dayFolder, placement.fileName);
   await lock.assertHeld();
-  for (const folder of [dirname(dayFolder), dayFolder, join(dayFolder, RECORDS_FOLDER)]) {
-    await makeFolder(folder);
-  }
+  await makeDayFolder(dayFolder);
   if (!placement.isSaved) await rename(partPath, path);
   const record = recordOf(run, project, item);
   const entry =
@@ -80,6 +82,6 @@ export async function deliver(
     (await writeEntry(dayFolder, placement.fileName, record, `${workPath}.draft`));
   await ledger.commit(day, entry);
   await lock.assertHeld();
-  await report(capture.sha256);
+  await run.sendReceipt(item, capture.sha256);
   return path;
 }

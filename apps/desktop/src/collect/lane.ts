@@ -9,10 +9,10 @@ import { Problem, problemOf } from '../problems';
 import { deliver } from './deliver';
 import type { Run } from './options';
 
-const CAPTURES_AT_ONCE = 8;
+const CAPTURES_AT_ONCE = 16;
 const WORK_FILE = /^([0-9a-f-]{36})\.(?:part|draft)$/;
 
-/** All work on one project's folder. Lanes share nothing, so a slow or broken one holds up no other. */
+/** All work on one project's folder. Each has its own slots, so a broken one holds up no other. */
 export interface Lane {
   project: ProjectFolder;
   deliver(item: RelayItem, onProgress: (receivedBytes: number) => void): Promise<string>;

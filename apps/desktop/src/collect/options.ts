@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { ApiClient, ConnectionOptions, Transport } from '@sitecairn/api-client';
+import type { ConnectionOptions, Transport } from '@sitecairn/api-client';
 import type { RelayItem } from '@sitecairn/contracts';
 import type { ProjectFolder } from '../folder/layout';
 import type { DeliveryRecord } from '../folder/records';
@@ -47,12 +47,12 @@ export interface CollectOutcome {
 
 /** What the parts of one run share. */
 export interface Run {
-  api: ApiClient;
   transport: Transport;
   account: DeliveryRecord['account'];
   clock: Clock;
   stallMs: number;
   signal: AbortSignal;
+  sendReceipt(item: RelayItem, sha256: string): Promise<void>;
   emit(event: CollectEvent): void;
 }
 

@@ -1,4 +1,4 @@
-import { readdir } from 'node:fs/promises';
+import { open, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import pLimit from 'p-limit';
 import { Problem, problemOf } from '../problems';
@@ -27,8 +27,17 @@ export interface Ledger {
 interface Day {
   index: DayList;
   checksums: DayList;
+  wasIndexLocked: boolean;
   /** Entries that arrive during one write share the next, and its flushes. */
   nextWrite: { entries: Entry[]; done: Promise<void> } | null;
+}
+
+function indexLocked(path: string): Problem {
+  return new Problem(
+    'index_locked',
+    `${path} cannot be written. Close it if it is open in a spreadsheet. ` +
+      'Delivery goes on, and its rows are added afterwards.',
+  );
 }
 
 export function createLedger(project: ProjectFolder, warn: (problem: Problem) => void): Ledger {
@@ -41,29 +50,32 @@ export function createLedger(project: ProjectFolder, warn: (problem: Problem) =>
     const day = days.get(name) ?? {
       index: createDayList(join(mediaFolder, name), indexFormat, draftPath),
       checksums: createDayList(join(mediaFolder, name), checksumsFormat, draftPath),
+      wasIndexLocked: false,
       nextWrite: null,
     };
     days.set(name, day);
     return day;
   }
 
+  /** Excel locks the file while it is open. Its rows come from the records, so they can wait. */
+  async function updateIndex(day: Day, path: string, entries: Entry[]): Promise<void> {
+    try {
+      // Finding it still locked is cheap; gathering its missing rows for every capture is not.
+      if (day.wasIndexLocked) await (await ifPresent(open(path, 'r+')))?.close();
+      await day.index.update(entries);
+      day.wasIndexLocked = false;
+    } catch (error) {
+      if (problemOf(error).code === 'disk_full') throw error;
+      if (!day.wasIndexLocked) warn(indexLocked(path));
+      day.wasIndexLocked = true;
+    }
+  }
+
   async function write(name: string, entries: Entry[]): Promise<void> {
     const day = dayNamed(name);
     const dayFolder = join(mediaFolder, name);
     day.nextWrite = null;
-    try {
-      await day.index.update(entries);
-    } catch (error) {
-      if (problemOf(error).code === 'disk_full') throw error;
-      // Excel locks the file while it is open. Its rows come from the records, so they can wait.
-      warn(
-        new Problem(
-          'index_locked',
-          `${join(dayFolder, INDEX_FILE)} is open in another program or read-only. ` +
-            'Delivery goes on, and its rows are added once it can be written.',
-        ),
-      );
-    }
+    await updateIndex(day, join(dayFolder, INDEX_FILE), entries);
     await day.checksums.update(entries);
     if (entries.length === 0) return;
     const folders = [join(dayFolder, RECORDS_FOLDER), dayFolder, mediaFolder, project.folder];

@@ -64,7 +64,8 @@ async function tryLock(folder: string): Promise<FolderLock | null> {
 
   let isWon = false;
   try {
-    await writeFile(claim, '\n');
+    // Empty, so that it fits on a full drive and unfinished files can still be cleared from it.
+    await writeFile(claim, '');
     isWon = !(await hasRival(folder, claim));
     return isWon ? lock : null;
   } finally {
