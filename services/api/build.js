@@ -1,16 +1,19 @@
-import { readFile } from 'node:fs/promises';
 import { build } from 'esbuild';
-
-const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
 await build({
   entryPoints: ['src/main.ts', 'src/purge.ts'],
   outdir: 'dist',
+  // Libraries are compiled in too: dist/ then needs no node_modules, and the process far less memory.
   bundle: true,
+  minifyWhitespace: true,
+  minifySyntax: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',
   sourcemap: true,
-  // Workspace packages are TypeScript source, so they alone are compiled in.
-  external: Object.keys(dependencies).filter((name) => !name.startsWith('@sitecairn/')),
+  sourcesContent: false,
+  // CommonJS libraries load Node's own modules with `require`.
+  banner: {
+    js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+  },
 });

@@ -162,6 +162,13 @@ test('each consent needs a subscription, stands alone and can always be withdraw
   expect((await owner.client.setConsent({ assistantConsent: false })).assistantConsent).toBe(false);
 });
 
+test('a right-to-left project name does not reorder the words around it', async () => {
+  const owner = await consenting();
+  await owner.client.saveProject(owner.project.id, 'ميناء');
+  await owner.stage(owner.shoot());
+  expect((await ask(owner, 'photos')).answer).toContain('\u2068ميناء\u2069 (1)');
+});
+
 test('a repeated request is charged once', async () => {
   const owner = await consenting();
   const requestId = randomUUID();

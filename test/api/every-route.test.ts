@@ -50,7 +50,7 @@ async function furnishedAccount() {
     'GET /captures': ['own', '/captures?since=0'],
     'GET /relay': ['object', `/relay?projectId=${project.id}&after=0`],
     'GET /relay/{key}': ['object', `/relay/${relayKey}`],
-    'GET /backup': ['own', `/backup?projectId=${project.id}&day=2027-07-01&after=`],
+    'GET /backup': ['object', `/backup?projectId=${project.id}&day=2027-07-01&after=`],
     'GET /backup/folders': ['own', '/backup/folders'],
     'GET /backup/{captureId}': ['object', backup],
     'POST /backup/{captureId}': ['object', backup, record],
@@ -140,7 +140,9 @@ test("every documented route turns away a missing token and keeps out another ac
     if (access === 'object') expect(reply.status, route).toBe(404);
     expect(await reply.text(), route).not.toMatch(secrets);
   }
-  expect((await (await api.signIn()).client.listRelay({})).items).toEqual([]);
+  const { client: newcomer } = await api.signIn();
+  expect((await newcomer.listRelay({})).items).toEqual([]);
+  expect((await newcomer.listCloudFiles({})).files).toEqual([]);
   expect(await everything()).toEqual(before);
 
   // The same calls work for the owner, so each refusal above was about who asked.

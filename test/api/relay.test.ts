@@ -96,6 +96,21 @@ test('a copy that rots on the server is asked for again', async () => {
   }
 });
 
+test('a node that took the parts but did not complete them still checks the store afresh', async () => {
+  const node = await api.startNode();
+  onTestFinished(() => node.close());
+  const { client, token, shoot, sendMissing, statusOf } = await newOwner(api);
+  const shot = shoot();
+  const upload = await client.createUpload(shot.record);
+  await sendMissing(upload, shot);
+  const { relayKey } = await createApiClient({ baseUrl: node.url, token }).completeUpload(
+    upload.id,
+  );
+  await writeFile((await blobsOf(api, shot))[0]!, Buffer.alloc(1000));
+  await refused(client.confirmReceipt(relayKey!, 'b'.repeat(64)), 'integrity');
+  expect(await statusOf(shot)).toMatchObject({ state: 'failed', lastError: 'integrity' });
+});
+
 test('the list is in order of staging, by project, and marks those projects online', async () => {
   const { client, project, shoot, stage } = await newOwner(api);
   const [second, third] = [

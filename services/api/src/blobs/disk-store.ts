@@ -1,7 +1,5 @@
-import { createWriteStream } from 'node:fs';
-import { mkdir, open, opendir, readFile, rm, stat } from 'node:fs/promises';
+import { mkdir, open, opendir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import pMap from 'p-map';
 import type { BlobStore } from './blob-store';
 
@@ -58,15 +56,7 @@ export function createDiskStore(directory: string): BlobStore {
     async put(key, source) {
       const path = join(base, key);
       await ensureFolder(dirname(path));
-      await pipeline(
-        source,
-        createWriteStream(path, {
-          flags: 'wx',
-          mode: PRIVATE_FILE,
-          flush: true,
-          highWaterMark: 128 * 1024,
-        }),
-      );
+      await writeFile(path, source, { flag: 'wx', mode: PRIVATE_FILE, flush: true });
       await flushFolder(dirname(path));
     },
     get: (key) => readFile(join(base, key)).catch(nullOn('ENOENT')),

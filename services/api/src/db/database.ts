@@ -50,6 +50,20 @@ export function onlyRow<Row>([row]: Row[]): Row {
   return row;
 }
 
+/** Builds something once for each pool or connection. For a query, building costs more than running. */
+export function oncePer<Key extends object, Value>(
+  build: (key: Key) => Value,
+): (key: Key) => Value {
+  const built = new WeakMap<Key, Value>();
+  return (key) => {
+    const value = built.get(key) ?? build(key);
+    built.set(key, value);
+    return value;
+  };
+}
+
+const queriesOn = oncePer((client: pg.PoolClient) => drizzle(client, CASING));
+
 export function openDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     ...connectionOptions(databaseUrl),
@@ -74,7 +88,8 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
     async transact(work) {
       const client = await connect();
       try {
-        return await drizzle(client, CASING).transaction(work);
+        const connection = queriesOn(client);
+        return await connection.transaction(() => work(connection));
       } finally {
         client.release();
       }

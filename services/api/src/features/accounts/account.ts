@@ -1,6 +1,6 @@
 import { STORAGE_QUOTA_BYTES, type User } from '@sitecairn/contracts';
-import { eq } from 'drizzle-orm';
-import { onlyRow, type Queries } from '../../db/database';
+import { eq, sql } from 'drizzle-orm';
+import { oncePer, onlyRow, type Queries } from '../../db/database';
 import { type Account, users } from '../../db/schema';
 import { Refusal } from '../../refusal';
 
@@ -40,9 +40,18 @@ export function userView(account: Account, now: Date): User {
   };
 }
 
+const accountLock = oncePer((tx: Queries) =>
+  tx
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('id')))
+    .for('no key update')
+    .prepare('lock_account'),
+);
+
 /** Makes the rest of the transaction the only change to this account, on any node. */
 export async function lockAccount(tx: Queries, id: string): Promise<Account> {
-  const [account] = await tx.select().from(users).where(eq(users.id, id)).for('no key update');
+  const [account] = await accountLock(tx).execute({ id });
   if (!account) throw signInEnded();
   return account;
 }

@@ -27,9 +27,13 @@ export function createCodeMailer(smtpUrl: string, from: string): SendCode {
         ].join('\n\n'),
       });
     } catch (cause) {
-      throw new Refusal('mail_unavailable', 'The code could not be mailed. Try again soon.', {
-        cause,
-      });
+      throw new Refusal(
+        'mail_unavailable',
+        'The code could not be mailed. Check the address, or try again soon.',
+        {
+          cause,
+        },
+      );
     }
   };
 }

@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { MiddlewareHandler } from 'hono';
 import type { Queries } from '../../db/database';
 import { sessions, users } from '../../db/schema';
@@ -29,16 +29,24 @@ export async function endSession(db: Queries, tokenHash: string): Promise<void> 
 }
 
 export function requireSession({ db, clock }: Services): MiddlewareHandler<Env> {
+  const findSession = db
+    .select({ account: users, expiresAt: sessions.expiresAt })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.ownerId))
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.expiresAt, sql.placeholder('now')),
+      ),
+    )
+    .prepare('find_session');
+
   return async (c, next) => {
     const token = /^Bearer +(\S+)$/i.exec(c.req.header('Authorization') ?? '')?.[1];
     if (!token) throw signInEnded();
     const now = clock.now();
     const tokenHash = hashToken(token);
-    const [session] = await db
-      .select({ account: users, expiresAt: sessions.expiresAt })
-      .from(sessions)
-      .innerJoin(users, eq(users.id, sessions.ownerId))
-      .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, now)));
+    const [session] = await findSession.execute({ tokenHash, now });
     if (!session) throw signInEnded();
 
     const expiresAt = later(now, LIFETIME_MS);

@@ -13,7 +13,7 @@ import { type Capture, captures } from '../../db/schema';
 import { DAY_MS, later, MINUTE_MS } from '../../time';
 import { counted, listed } from '../../wording';
 import { isOnRecord } from '../captures/records';
-import { dayPhrase, kindPhrase, scopePhrase, sizePhrase, TYPE_NOUNS } from './phrases';
+import { dayPhrase, kindPhrase, namePhrase, scopePhrase, sizePhrase, TYPE_NOUNS } from './phrases';
 import type { NamedProject, Question, Topic } from './question';
 
 const SOON_DAYS = 7;
@@ -96,7 +96,7 @@ function byProject({ allProjects, question }: Inquiry, rows: Tally[]): string {
     .map(({ id, name }) => ({ name, amount: total(rows, (row) => row.projectId === id) }))
     .filter(({ amount }) => amount > 0)
     .sort((a, b) => b.amount - a.amount)
-    .map(({ name, amount }) => `${name} (${amount})`);
+    .map(({ name, amount }) => `${namePhrase(name)} (${amount})`);
   const others = busiest.splice(PROJECTS_NAMED).length;
   return `Filed under ${listed(others > 0 ? [...busiest, counted(others, 'other project')] : busiest)}.`;
 }

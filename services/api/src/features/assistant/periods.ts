@@ -1,4 +1,5 @@
-import { en, type ParsedComponents } from 'chrono-node';
+import type { ParsedComponents } from 'chrono-node';
+import { GB } from 'chrono-node/en';
 import { DAY_MS, later, startOfWeek } from '../../time';
 
 // Every Date here is the user's wall clock, held in the UTC fields.
@@ -126,7 +127,7 @@ function pastPeriodOf(parts: ParsedComponents, today: Date): Period {
 function namedDays(text: string, today: Date): Found | null {
   const noon = { instant: later(today, DAY_MS / 2), timezone: 0 };
   // A bare time, such as the 12 in "site at 12", names no day; nor does "now".
-  const result = en.GB.parse(text, noon).find(
+  const result = GB.parse(text, noon).find(
     ({ start, text: phrase }) =>
       phrase !== 'now' && (start.isCertain('month') || start.isCertain('weekday')),
   );

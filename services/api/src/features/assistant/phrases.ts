@@ -3,6 +3,7 @@ import { listed } from '../../wording';
 import type { Question } from './question';
 
 const SIZE_UNITS = ['bytes', 'KB', 'MB', 'GB'];
+const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC\p{Bidi_Control}]/u;
 
 export const TYPE_NOUNS: Record<CaptureType, string> = {
   photo: 'photo',
@@ -20,6 +21,11 @@ export function dayPhrase(day: Date): string {
   return day.toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 }
 
+/** Isolates a right-to-left name, which would otherwise pull the numbers after it to its left. */
+export function namePhrase(name: string): string {
+  return RIGHT_TO_LEFT.test(name) ? `\u2068${name}\u2069` : name;
+}
+
 /** "photos or videos", or "captures". */
 export function kindPhrase({ types }: Question): string {
   return types.map((type) => `${TYPE_NOUNS[type]}s`).join(' or ') || 'captures';
@@ -28,7 +34,9 @@ export function kindPhrase({ types }: Question): string {
 /** Says back what was understood, as in " for Harbour Depot on 3 March 2027". */
 export function scopePhrase({ projects, period }: Question): string {
   const where =
-    projects.length > 0 ? ` for ${listed([...new Set(projects.map(({ name }) => name))])}` : '';
+    projects.length > 0
+      ? ` for ${listed([...new Set(projects.map(({ name }) => namePhrase(name)))])}`
+      : '';
   if (!period) return where;
   const [first, last] = [dayPhrase(period.first), dayPhrase(period.last)];
   return first === last ? `${where} on ${first}` : `${where} from ${first} to ${last}`;

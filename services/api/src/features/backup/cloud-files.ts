@@ -11,6 +11,7 @@ import { NOT_A_CURSOR } from '../../http/routing';
 import { Refusal } from '../../refusal';
 import type { Services } from '../../services';
 import { recordView } from '../captures/views';
+import { requireOwnProject } from '../projects/projects';
 import { previewUrl } from './previews';
 
 const PAGE_SIZE = 100;
@@ -53,6 +54,7 @@ export async function listCloudFiles(
   ownerId: string,
   { projectId, day, after }: FileQuery,
 ): Promise<CloudFilePage> {
+  if (projectId) await requireOwnProject(services.db, ownerId, [projectId]);
   const found = await selectFiles(
     services,
     and(

@@ -6,7 +6,7 @@ import { Refusal } from '../../refusal';
 import type { Ledger } from './ledger';
 
 /** Leaves out uploads that were cancelled or abandoned with nothing to show for them. */
-export const isOnRecord = sql`(${captures.delivery} <> 'none' or ${captures.backup} not in ('none', 'pending'))`;
+export const isOnRecord = sql`(${captures.delivery} <> 'none' or ${captures.backup} <> 'none')`;
 
 export function inGibibytes(bytes: number): string {
   return `${bytes / 1024 ** 3} GiB`;

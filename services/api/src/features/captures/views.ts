@@ -25,7 +25,7 @@ export function recordView(capture: Capture): CaptureRecord {
   };
 }
 
-export function statusView(capture: Capture): CaptureStatus {
+export function statusView(capture: Capture): CaptureStatus & { backupReserved: boolean } {
   const { delivery, backup } = capture;
   return {
     id: capture.captureId,
@@ -36,6 +36,7 @@ export function statusView(capture: Capture): CaptureStatus {
     expiresAt: delivery === 'staged' ? (capture.expiresAt?.toISOString() ?? null) : null,
     deliveredAt: capture.deliveredAt?.toISOString() ?? null,
     backupKey: backup === 'stored' ? capture.contentId : null,
+    backupReserved: backup === 'pending',
     backupDeleted: backup === 'deleted',
   };
 }

@@ -32,8 +32,9 @@ export async function takeStock(
 }
 
 /**
- * Takes back what the phone was told about bytes that turn out to be bad or gone. Wrong bytes are
- * dropped. When bytes are merely absent nothing is deleted, since they may yet be restored.
+ * Takes back what the phone was told about bytes that turn out to be bad or gone. Bad bytes are
+ * dropped only while a phone is sending the file. Otherwise what is left may be the last copy, or a
+ * restore under way, and it is kept.
  */
 export async function reportDamage(
   storage: Storage,
@@ -42,11 +43,14 @@ export async function reportDamage(
 ): Promise<boolean> {
   const reported = await withLedger(storage, seen.ownerId, async ({ find, change, now }) => {
     const capture = await find(sameContent(seen));
-    if (!capture || (damage === 'vanished' && !isPromised(capture))) return false;
+    if (!capture) return false;
+    const startsOver =
+      damage === 'integrity' && (capture.delivery === 'uploading' || capture.backup === 'pending');
+    if (!startsOver && !isPromised(capture)) return false;
     await change(capture, {
       ...(capture.delivery === 'staged' && { delivery: 'failed', lastError: damage }),
       ...(capture.backup === 'stored' && { backup: 'lost' }),
-      ...(damage === 'integrity' ? emptied(capture) : { keepUntil: later(now, RETENTION_MS) }),
+      ...(startsOver ? emptied(capture) : { keepUntil: later(now, RETENTION_MS) }),
     });
     return true;
   });
@@ -80,7 +84,7 @@ export async function strikeOffAbsentBytes(storage: Storage, seen: Capture): Pro
   return true;
 }
 
-/** Before kept bytes are taken up again, finds out which of them are still there. */
+/** Before kept bytes are taken up again, lets go of those that are bad or no longer there. */
 export async function recountKeptBytes(
   storage: Storage,
   ownerId: string,
@@ -91,5 +95,13 @@ export async function recountKeptBytes(
     ownerId,
     and(eq(captures.captureId, captureId), isNotNull(captures.keepUntil)),
   );
-  if (kept) await strikeOffAbsentBytes(storage, kept);
+  if (!kept) return;
+  if (kept.lastError !== 'integrity') {
+    await strikeOffAbsentBytes(storage, kept);
+    return;
+  }
+  await withLedger(storage, ownerId, async ({ find, change }) => {
+    const capture = await find(sameContent(kept));
+    if (capture) await change(capture, { keepUntil: null });
+  });
 }

@@ -12,7 +12,6 @@ export async function verifyContent(services: Services, capture: Capture): Promi
     if (!(error instanceof DamagedContent)) throw error;
     damage = error.damage;
   }
-  // A later check must read the store afresh.
   services.hashes.forget(capture);
   if (damage) await reportDamage(services, capture, damage);
   return damage;

@@ -89,7 +89,7 @@ export async function noteDesktopOnline(
 
 /** Hides a project and sends its undelivered captures back to the phone. No bytes are deleted. */
 export function removeProject(storage: Storage, ownerId: string, id: string): Promise<void> {
-  return withLedger(storage, ownerId, async ({ tx, account, now }) => {
+  return withLedger(storage, ownerId, async ({ tx, account, now, announce }) => {
     if ((await requireOwnProject(tx, ownerId, [id])).removedAt) return;
     await tx.update(projects).set({ removedAt: now, updatedAt: now }).where(eq(projects.id, id));
 
@@ -115,6 +115,6 @@ export function removeProject(storage: Storage, ownerId: string, id: string): Pr
       })
       .from(waiting)
       .where(eq(captures.uploadId, waiting.uploadId));
-    account.lastChange += rowCount ?? 0;
+    await announce(rowCount ?? 0);
   });
 }

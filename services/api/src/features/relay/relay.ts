@@ -99,6 +99,8 @@ export async function confirmReceipt(
   });
   if (capture.sha256 === sha256) return;
 
+  // This node may still hold a hash from the upload, which says nothing about the store today.
+  services.hashes.forget(capture);
   const damage = capture.delivery === 'staged' && (await verifyContent(services, capture));
   throw new Refusal(
     'integrity',

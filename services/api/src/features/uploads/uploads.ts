@@ -5,20 +5,20 @@ import {
   PART_SIZE_BYTES,
   type Upload,
 } from '@sitecairn/contracts';
-import { eq, or, type SQL } from 'drizzle-orm';
-import type { Queries } from '../../db/database';
+import { eq, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { oncePer, type Queries } from '../../db/database';
 import { type Capture, captures } from '../../db/schema';
 import { Refusal } from '../../refusal';
 import type { Storage } from '../../storage';
 import { backupClaims, relayClaims } from '../captures/claims';
 import { withLedger } from '../captures/ledger';
-import { addCapture, findByRecord, findCapture, inGibibytes, recalled } from '../captures/records';
+import { addCapture, findByRecord, inGibibytes, recalled } from '../captures/records';
 import { statusView } from '../captures/views';
 import { recountKeptBytes } from '../content/damage';
 import { projectNotFound, requireOwnProject } from '../projects/projects';
 import { EXPIRED, isOverdue } from '../relay/expiry';
 
-export function hasUploadId(id: string): SQL | undefined {
+export function hasUploadId(id: string | Placeholder): SQL | undefined {
   return or(eq(captures.uploadId, id), eq(captures.backupUploadId, id));
 }
 
@@ -37,8 +37,18 @@ export function requireOpen(capture: Capture | undefined, id: string): Capture {
   return capture;
 }
 
+// Found by id alone, so that no cached plan can come to walk all of the owner's captures.
+const uploadById = oncePer((db: Queries) =>
+  db
+    .select()
+    .from(captures)
+    .where(hasUploadId(sql.placeholder('id')))
+    .prepare('upload_by_id'),
+);
+
 export async function loadUpload(db: Queries, ownerId: string, id: string): Promise<Capture> {
-  return requireOpen(await findCapture(db, ownerId, hasUploadId(id)), id);
+  const [capture] = await uploadById(db).execute({ id });
+  return requireOpen(capture?.ownerId === ownerId ? capture : undefined, id);
 }
 
 export function uploadView(capture: Capture, id: string): Upload {
