@@ -12,12 +12,11 @@ const untranspiled = [
 ];
 
 function projectFor(platform) {
-  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const [transformer, options] = preset.transform['\\.[jt]sx?$'];
   return {
-    ...preset,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
     testMatch: ['**/*.jest.ts?(x)'],
-    transform: { ...preset.transform, '\\.mjs$': [transformer, options] },
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],
     setupFilesAfterEnv: ['@sitecairn/test/doubles/native/install'],
   };
@@ -25,6 +24,5 @@ function projectFor(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(projectFor),
-  // With an empty cache, booting the app compiles every library first.
   testTimeout: 300_000,
 };

@@ -11,6 +11,8 @@ import { fork } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { AppRegistry } from 'react-native';
+// With an empty cache, the screens' libraries take long to compile. Here no time limit runs.
+import '../src';
 
 const EMAIL = 'surveyor@example.com';
 const PROJECT = 'North Quay';
