@@ -14,7 +14,7 @@ export const typography = {
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
   label: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
   mono: { fontFamily: fonts.mono, fontSize: 14, lineHeight: 20 },
-  input: { fontFamily: fonts.regular, fontSize: 16 },
+  input: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 20 },
   code: { fontFamily: fonts.mono, fontSize: 22, lineHeight: 28 },
   timer: { fontFamily: fonts.mono, fontSize: 48, lineHeight: 56 },
 } as const;

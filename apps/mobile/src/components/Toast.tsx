@@ -1,4 +1,4 @@
-import { cameraColors, radii, shadows, spacing } from '@sitecairn/design-tokens';
+import { cameraColors, radii, shadows, sizes, spacing } from '@sitecairn/design-tokens';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,15 +9,16 @@ import { Icon } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
 
+const CAMERA_CONTROLS_HEIGHT = sizes.shutter + sizes.touch + spacing.card;
 const LOOKS = {
   done: { icon: 'done', color: cameraColors.accent, showMs: 3500 },
   problem: { icon: 'warning', color: cameraColors.warning, showMs: 8000 },
 } as const;
 
-export function Toast(): ReactNode {
+export function Toast({ overCamera }: { overCamera: boolean }): ReactNode {
   const { toasts } = useApp();
   const toast = useStore(toasts);
-  const bottom = useTabBarEdges().top + spacing.wideGap;
+  const bottom = useTabBarEdges().top + spacing.wideGap + (overCamera ? CAMERA_CONTROLS_HEIGHT : 0);
   useAnnouncement(toast?.message);
 
   useEffect(() => {

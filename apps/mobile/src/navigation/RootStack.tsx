@@ -19,19 +19,18 @@ const Stack = createStackNavigator<StackRoutes>();
 
 export const RootStack = memo(function RootStack() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: layout.fill }}>
+    <Stack.Navigator
+      // Covered screens keep their layout, for the same reasons as hidden tabs.
+      detachInactiveScreens={false}
+      screenOptions={{ headerShown: false, cardStyle: layout.fill }}
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen
         name="ProjectPicker"
         component={ProjectPickerScreen}
         options={{ presentation: 'transparentModal', cardOverlayEnabled: false }}
       />
-      {/* The camera may still be taking a burst of photos, so its view stays attached. */}
-      <Stack.Screen
-        name="CaptureDetail"
-        component={CaptureDetailScreen}
-        options={{ detachPreviousScreen: false }}
-      />
+      <Stack.Screen name="CaptureDetail" component={CaptureDetailScreen} />
       <Stack.Screen
         name="PhotoViewer"
         component={PhotoViewerScreen}

@@ -1,6 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import type { Account } from '@sitecairn/capture-core';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { ConfirmDialog } from '../components/Dialog';
@@ -42,6 +42,7 @@ export function SignedInApp({ shell, account }: { shell: Shell; account: Account
 function Layers(): ReactNode {
   const { account, dialogs } = useApp();
   const navigation = useNavigationContainerRef();
+  const [onCamera, setOnCamera] = useState(true);
   const question = useStore(dialogs);
   const filming = useIsFilming();
   const reporting = useStore(account.recovery, (entries) => entries.length > 0) && !filming;
@@ -50,7 +51,13 @@ function Layers(): ReactNode {
   return (
     <>
       <View aria-hidden={covered} collapsable={false} style={layout.fill}>
-        <NavigationContainer ref={navigation} documentTitle={{ enabled: false }}>
+        <NavigationContainer
+          ref={navigation}
+          documentTitle={{ enabled: false }}
+          onStateChange={() =>
+            setOnCamera(String(navigation.getCurrentRoute()?.name) === 'Capture')
+          }
+        >
           <RootStack />
         </NavigationContainer>
       </View>
@@ -60,7 +67,7 @@ function Layers(): ReactNode {
           onDismissed={() => navigation.navigate('Tabs', { screen: 'Library' }, { pop: true })}
         />
       )}
-      <Toast />
+      <Toast overCamera={onCamera} />
     </>
   );
 }

@@ -8,8 +8,7 @@ import {
   useNavigationState,
 } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { layout } from '../components/layout';
 import { useApp } from '../hooks/useApp';
@@ -22,16 +21,13 @@ import { TabBar } from './TabBar';
 
 /** A tab mounts when it is first opened, and then keeps its place. */
 function TabNavigator({ children }: { children: ReactNode }): ReactNode {
-  const { account, services } = useApp();
-  const saving = useStore(account.intake, ({ savingCount }) => savingCount > 0);
+  const { services } = useApp();
   const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(TabRouter, {
     children,
   });
   const current = state.routeNames[state.index] as keyof TabRoutes;
   const [opened, setOpened] = useState<string[]>([current]);
   if (!opened.includes(current)) setOpened([...opened, current]);
-  // A burst of photos may still need the camera's view, so it stays under the next tab until then.
-  const isDrawn = (name: string): boolean => name === current || (name === 'Capture' && saving);
 
   return (
     <NavigationContent>
@@ -42,7 +38,7 @@ function TabNavigator({ children }: { children: ReactNode }): ReactNode {
             <View
               key={key}
               aria-hidden={name !== current}
-              style={[StyleSheet.absoluteFill, !isDrawn(name) && styles.hidden]}
+              style={[StyleSheet.absoluteFill, name !== current && styles.hidden]}
             >
               <ErrorBoundary onError={services.reportError}>
                 {descriptors[key]?.render()}
@@ -87,5 +83,7 @@ function CaptureTab({ uncovered }: { uncovered: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hidden: { display: 'none' },
+  // Not `display: 'none'`: a list whose rows measure zero draws all of them and loses its place,
+  // and a burst of photos still needs the camera's view. `visibility` keeps a browser's focus out.
+  hidden: { opacity: 0, pointerEvents: 'none', visibility: 'hidden' } as ViewStyle,
 });

@@ -55,7 +55,7 @@ export function RecordFacts({ record, projectName }: Props): ReactNode {
                 aria-label={t(`detail.fact.${name}`)}
                 style={styles.fact}
               >
-                <Text aria-hidden muted style={styles.name}>
+                <Text muted style={styles.name}>
                   {t(`detail.fact.${name}`)}
                 </Text>
                 <Text selectable style={layout.fill}>

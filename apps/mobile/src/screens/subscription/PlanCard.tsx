@@ -56,9 +56,10 @@ export function PlanCard(): ReactNode {
 
       {offer.isPending && <Text muted>{t('subscription.askingStore')}</Text>}
       {offer.data?.available && (
-        <Text muted>
-          <Text variant="title">{offer.data.price}</Text> {t('subscription.perMonth')}
-        </Text>
+        <View accessible style={styles.price}>
+          <Text variant="title">{offer.data.price}</Text>
+          <Text muted>{t('subscription.perMonth')}</Text>
+        </View>
       )}
       {offer.data?.available === false && (
         <Banner
@@ -118,5 +119,6 @@ export function PlanCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.card, paddingBottom: spacing.gap },
+  price: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', gap: 6 },
   benefit: { flexDirection: 'row', gap: spacing.wideGap },
 });

@@ -18,8 +18,11 @@ interface Section extends Group<string> {
   key: (typeof SECTIONS)[number];
 }
 
+/** Oldest first: those go next, and expire soonest. */
 const sectionsOf = (groups: ReadGroups): Section[] =>
-  SECTIONS.map((key) => ({ key, rows: idsOf(groups(key)) })).filter(({ rows }) => rows.length > 0);
+  SECTIONS.map((key) => ({ key, rows: idsOf(groups(key)).reverse() })).filter(
+    ({ rows }) => rows.length > 0,
+  );
 const renderRow = (id: string): ReactElement => <TransferRow id={id} />;
 const renderHeading = (section: Section): ReactElement => <Heading section={section} />;
 

@@ -1,0 +1,137 @@
+import { expect, test } from '../browser/harness/fixtures';
+import {
+  button,
+  dialog,
+  libraryRow,
+  openTab,
+  startRecording,
+  stopRecording,
+  takePhoto,
+} from '../browser/harness/steps';
+import { inspect } from './inspect';
+import { expectShown } from './situations';
+
+test('twenty quick presses give twenty captures, even if the user leaves at once', async ({
+  page,
+  phone,
+}) => {
+  await phone.open();
+  await expect(button(page, 'Take photo')).toBeEnabled();
+  await button(page, 'Take photo').evaluate((shutter: HTMLElement) => {
+    for (let press = 0; press < 20; press += 1) shutter.click();
+    document.querySelector<HTMLElement>('[role=tab][aria-label=Library]')!.click();
+  });
+  await expect(page.getByRole('radio', { name: 'All 20' })).toBeVisible();
+  expect((await phone.captures()).filter(({ interrupted }) => !interrupted)).toHaveLength(20);
+});
+
+test('a photo that the camera fails to take is reported, not confirmed', async ({
+  page,
+  phone,
+}) => {
+  await phone.open();
+  await expect(button(page, 'Take photo')).toBeEnabled();
+  await phone.evaluate(({ ports }) => {
+    ports.files.freeBytes = async () => 0;
+    ports.files.appendText = () => Promise.reject(new Error('No space left on the device.'));
+  });
+  await button(page, 'Take photo').click();
+  await expect(page.getByRole('status')).toHaveText(/not captured, because this phone is full/);
+  await inspect(page, 'capture-full');
+  expect(await phone.captures()).toEqual([]);
+});
+
+test('a denied camera shows a banner that opens the settings and clears on return', async ({
+  page,
+  phone,
+}) => {
+  await phone.open({ conditions: { camera: 'denied' } });
+  const banner = page.getByRole('alert').filter({ hasText: 'Camera access is off' });
+  await expect(button(page, 'Take photo')).toBeDisabled();
+  await button(banner, 'Open settings').click();
+  await dialog(page, 'System settings').getByRole('switch', { name: 'Camera' }).click();
+  await button(page, 'Back to Sitecairn').click();
+  await expect(banner).toBeHidden();
+  await takePhoto(page);
+});
+
+test('without location or microphone, what can still be captured is', async ({ page, phone }) => {
+  await phone.open();
+  await expectShown(page, /^GPS ±/);
+  await phone.set({ location: 'denied', microphone: 'denied' });
+  await expectShown(page, 'Location access is off');
+  await takePhoto(page);
+  expect(await phone.captures()).toMatchObject([{ lat: null, lon: null, accuracyM: null }]);
+
+  await openTab(page, 'Video');
+  await expectShown(page, 'video is silent');
+  await expect(button(page, 'Start recording')).toBeEnabled();
+  await openTab(page, 'Audio');
+  await expectShown(page, 'Audio needs the microphone');
+  await expect(button(page, 'Start recording')).toBeDisabled();
+});
+
+test('nothing leads away from a running video, and every screen leads back to running audio', async ({
+  page,
+  phone,
+}) => {
+  await phone.open();
+  await startRecording(page, 'Video');
+  await expect(page.getByRole('tablist', { name: 'Main' })).toBeHidden();
+  await expect(page.getByRole('tab', { name: 'Photo' })).toBeDisabled();
+  await expect(button(page, /^Project: /)).toBeDisabled();
+  await phone.untilRecorded();
+  await stopRecording(page, 'Video');
+
+  await startRecording(page, 'Audio');
+  await openTab(page, 'Library');
+  await libraryRow(page, 'Video').click();
+  await button(page, 'Return to the recording').click();
+  await phone.untilRecorded();
+  await stopRecording(page, 'Audio');
+  expect(await phone.captures()).toMatchObject([{ interrupted: false }, { interrupted: false }]);
+});
+
+test.describe('the project picker', () => {
+  test.use({ projectNames: ['Café Müller fit-out', 'Cable depot'] });
+
+  test('finds a name typed in any case and without accents, also offline', async ({
+    page,
+    phone,
+  }) => {
+    await phone.open({ conditions: { airplaneMode: true } });
+    await button(page, /^Project: /).click();
+    await page.getByRole('searchbox').fill('nowhere');
+    await expectShown(page, 'No project matches');
+    await page.getByRole('searchbox').fill('  MULLER  cafe ');
+    await expect(page.getByRole('radio')).toHaveCount(1);
+    await page.getByRole('radio').click();
+    await expect(button(page, 'Project: Café Müller fit-out')).toBeVisible();
+  });
+});
+
+test('a screen that breaks offers a way on, and loses no capture', async ({
+  page,
+  phone,
+  pageErrors,
+}) => {
+  await phone.open();
+  await takePhoto(page);
+  await phone.evaluate(({ account }) => {
+    const { library } = account();
+    const { groups } = library;
+    library.groups = () => {
+      throw new Error('broken on purpose');
+    };
+    addEventListener('mend', () => (library.groups = groups));
+  });
+  await openTab(page, 'Library');
+  await expectShown(page, 'This screen ran into a problem');
+  await inspect(page, 'crashed');
+
+  await page.evaluate(() => dispatchEvent(new Event('mend')));
+  await button(page, 'Continue').click();
+  await expect(libraryRow(page, 'Photo')).toBeVisible();
+  expect(pageErrors.length).toBeGreaterThan(0);
+  for (const error of pageErrors.splice(0)) expect(error).toContain('broken on purpose');
+});

@@ -1,0 +1,166 @@
+import { expect, test } from '../browser/harness/fixtures';
+import {
+  button,
+  expectVerdict,
+  goBack,
+  group,
+  heading,
+  libraryRow,
+  openCapture,
+  openTab,
+  pickProject,
+} from '../browser/harness/steps';
+import { DAY_MS } from '../harness/api';
+import { inspect } from './inspect';
+import { confirm, DELIVERED, expectShown, openFromSettings, SENT, STAGED } from './situations';
+
+const ANY_ROW = /^(Photo|Video|Audio), /;
+
+test.beforeEach(({ phone, projects }) =>
+  phone.open({ project: projects[0], conditions: { airplaneMode: true } }),
+);
+
+test('filters count and show one state, and a refile says what it could not move', async ({
+  page,
+  phone,
+  projects: [harbour, northgate],
+}) => {
+  await phone.seed(
+    { project: harbour, count: 2 },
+    { project: harbour, ...STAGED },
+    { type: 'audio', count: 2, ageMs: DAY_MS },
+  );
+  const filter = (name: string) => page.getByRole('radio', { name });
+  await openTab(page, 'Library');
+  await filter('Queued 2').click();
+  await expect(button(page, ANY_ROW)).toHaveText([/Queued/, /Queued/]);
+  await filter('Failed 0').click();
+  await button(page, 'Show all').click();
+
+  await button(page, 'Select').click();
+  await expect(button(page, 'Refile')).toBeDisabled();
+  await page.getByRole('checkbox', { name: `Select all: ${harbour.name}` }).click();
+  await expectShown(page, '3 selected');
+  await button(page, 'Refile').click();
+  await pickProject(page, northgate.name);
+  await expectShown(page, '2 captures moved. 1 could not be moved');
+
+  await button(page, 'File all').click();
+  await pickProject(page, northgate.name);
+  await expect(filter('Queued 4')).toBeVisible();
+  await expect(heading(page, 'Temporary project')).toBeHidden();
+  const stayed = (await phone.captures()).filter(({ projectId }) => projectId !== northgate.id);
+  expect(stayed).toMatchObject([{ state: 'staged', projectId: harbour.id }]);
+});
+
+test('a large library draws few rows, shown or hidden, and keeps its place', async ({
+  page,
+  phone,
+  projects: [project],
+}) => {
+  const rowsOnly = { project, ...DELIVERED, localFile: 'deleted', hasThumbnail: false } as const;
+  await phone.seed(
+    { ...rowsOnly, count: 1000 },
+    { ...rowsOnly, type: 'audio', ageMs: 90 * DAY_MS },
+  );
+  await openTab(page, 'Library');
+  await button(page, ANY_ROW).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 50_000);
+    await expect(libraryRow(page, 'Audio')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+  const drawn = page.getByRole('button', { name: ANY_ROW, includeHidden: true });
+  expect(await drawn.count()).toBeLessThan(60);
+
+  await openFromSettings(page, 'Subscription');
+  await goBack(page);
+  expect(await drawn.count()).toBeLessThan(60);
+  await openTab(page, 'Library');
+  await expect(libraryRow(page, 'Audio')).toBeInViewport();
+});
+
+test('Verify shows Mismatch once one byte of the file has changed', async ({ page, phone }) => {
+  await phone.seed({});
+  await openCapture(page, 'Photo');
+  await expectVerdict(page, 'Match');
+  const [{ localPath }] = await phone.captures();
+  await page.evaluate(async (path) => {
+    const folders = `app/${path}`.split('/');
+    const name = folders.pop()!;
+    let folder = await navigator.storage.getDirectory();
+    for (const inner of folders) folder = await folder.getDirectoryHandle(inner);
+    const file = await (
+      await folder.getFileHandle(name)
+    ).createWritable({ keepExistingData: true });
+    await file.write(new Uint8Array([0]));
+    await file.close();
+  }, localPath);
+  await expectVerdict(page, 'Mismatch');
+});
+
+test('a video plays and seeks, and a photo zooms', async ({ page, phone }) => {
+  await phone.seed({ type: 'video' }, {});
+  await openCapture(page, 'Video');
+  const position = () =>
+    page
+      .locator('video')
+      .filter({ visible: true })
+      .evaluate((video: HTMLVideoElement) => ({
+        at: video.currentTime,
+        played: video.played.length,
+      }));
+  await page.getByRole('slider').click();
+  await expect.poll(async () => (await position()).at).toBeCloseTo(1.5, 0);
+  await button(page, 'Play').click();
+  await expect.poll(position).toEqual({ at: 0, played: 1 });
+  await expect(button(page, 'Play')).toBeVisible();
+
+  await goBack(page);
+  await openCapture(page, 'Photo');
+  await button(page, 'View full screen').click();
+  await button(page, 'Zoom in').click();
+  const width = async () => (await page.getByRole('img', { name: 'Photo' }).boundingBox())?.width;
+  await expect.poll(width).toBe(2 * page.viewportSize()!.width);
+});
+
+test('Free up space deletes delivered files only, and a staged one cannot be deleted', async ({
+  page,
+  phone,
+  projects: [project],
+}) => {
+  await phone.seed(
+    { project, count: 2, ...DELIVERED },
+    { project, type: 'video', ...STAGED },
+    { type: 'audio' },
+  );
+  await openFromSettings(page, 'Free up space');
+  await expectShown(page, 'local copies of 2 captures');
+  await confirm(page, 'Delete');
+  await expectShown(page, /freed$/);
+  const kept = (await phone.captures()).filter(({ localFile }) => localFile === 'present');
+  expect(kept.map(({ state }) => state).sort()).toEqual(['held', 'staged']);
+
+  await openCapture(page, 'Video');
+  await expect(button(page, 'Delete local copy')).toBeDisabled();
+  await expect(button(page, 'Delete local copy')).toContainText(
+    'once it is delivered or backed up',
+  );
+});
+
+test('Pause all holds the queue, also a retried capture, until Resume', async ({
+  page,
+  phone,
+  projects: [project],
+}) => {
+  await phone.seed({ project, ...SENT, state: 'failed', lastError: 'expired' });
+  await openTab(page, 'Transfers');
+  await button(page, 'Pause all').click();
+  await expectShown(page, 'Uploads are paused');
+  await phone.set({ airplaneMode: false });
+  await button(page, 'Retry all').click();
+  await expect(libraryRow(page, 'Photo', 'Queued')).toContainText('Waiting for you to resume');
+  await expect(group(page, 'Summary')).toContainText('Files left1');
+  await inspect(page, 'transfers-paused');
+  await button(page, 'Resume').click();
+  await expect(libraryRow(page, 'Photo', 'Staged')).toContainText('Kept there until');
+});
