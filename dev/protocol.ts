@@ -17,7 +17,6 @@ export interface DeliveredFile {
   project: string;
   day: string;
   name: string;
-  sizeBytes: number;
   url: string;
 }
 

@@ -11,10 +11,9 @@ const reactNativeSource = { moduleTypes: { '.js': 'jsx' }, shimMissingExports: t
 const serving = { host: '127.0.0.1', headers: { 'Service-Worker-Allowed': '/' } };
 
 /** How Vite runs the phone's screens in a browser. `root` holds the page's index.html. */
-export function pageConfig(root: string, mode: 'development' | 'production'): InlineConfig {
+export function pageConfig(root: string): InlineConfig {
   return {
     root,
-    mode,
     configFile: false,
     envDir: false,
     logLevel: 'error',
@@ -22,7 +21,8 @@ export function pageConfig(root: string, mode: 'development' | 'production'): In
     plugins: [react()],
     define: {
       global: 'globalThis',
-      __DEV__: JSON.stringify(mode === 'development'),
+      // Were it true, Expo would open sockets to Metro, and they would hang and hold up Vite's own.
+      __DEV__: 'false',
       'process.env.EXPO_OS': JSON.stringify('web'),
     },
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },

@@ -53,7 +53,7 @@ export async function startPageServer(
   port: number,
   onStop: OnStop,
 ): Promise<string> {
-  // Vite follows the shell's NODE_ENV, and its hot reloading breaks the page under any other.
+  // Vite follows the shell's NODE_ENV, and reloads edited screens only under this one.
   process.env.NODE_ENV = 'development';
   const additions: InlineConfig = {
     // Vite leaves libraries alone only under a folder of this name.
@@ -75,7 +75,7 @@ export async function startPageServer(
       },
     ],
   };
-  const vite = await createServer(mergeConfig(pageConfig(PAGE_ROOT, 'development'), additions));
+  const vite = await createServer(mergeConfig(pageConfig(PAGE_ROOT), additions));
   onStop(vite.close);
   connectPages(vite.ws, backstage, onStop);
   await vite.listen();

@@ -14,7 +14,7 @@ import {
 import { DAY_MS } from '../harness/api';
 import { isPart } from '../harness/link';
 
-const VIDEO_BYTES = 200_000_000;
+const VIDEO_BYTES = 200 * 1024 * 1024;
 
 test('check 2: a 200 MB upload cut at 40% resumes from there', async ({
   page,

@@ -23,6 +23,10 @@ test('npm run dev delivers a photo, stops at Ctrl-C, and carries on after a rest
   const pageUrl = await first.printed(/running at (\S+)/);
   const apiUrl = await first.printed(/API +(\S+)/);
   const app = page.frameLocator('iframe');
+  // Nobody answers the browser's question about the camera.
+  await page.addInitScript(() => {
+    if (isSecureContext) navigator.mediaDevices.getUserMedia = () => new Promise(() => {});
+  });
   await page.goto(pageUrl);
   // The first visit waits while Vite prepares the libraries.
   await button(app, 'Sign in').waitFor({ timeout: 120_000 });
@@ -36,8 +40,11 @@ test('npm run dev delivers a photo, stops at Ctrl-C, and carries on after a rest
   await expect(delivered).toContainText(/_photo_.*Millbrook substation.*Site Media/);
   await expect(delivered.locator('img')).toHaveJSProperty('naturalWidth', 1200);
 
-  await toggle(page, 'Desktop is on').click();
+  const panel = await page.context().newPage();
+  await panel.goto(await first.printed(/Panel alone +(\S+)/));
+  await toggle(panel, 'Desktop is on').click();
   await expect(toggle(page, 'Desktop is on')).not.toBeChecked();
+  await panel.close();
   await takePhoto(app);
   await openTab(app, 'Library');
   await expect(libraryRow(app, 'Photo', 'Staged')).toBeVisible();

@@ -3,8 +3,9 @@ import { appFiles } from '../files/volumes';
 import { pause } from '../world/pause';
 import { videoRecorder } from './camera';
 
-const SIZE_BYTES = 200_000_000;
-const BLOCK_BYTES = 8_000_000;
+const MB = 1024 * 1024;
+const SIZE_BYTES = 200 * MB;
+const BLOCK_BYTES = 8 * MB;
 const CLIP_MS = 2000;
 const DRAFT_PATH = 'large-video.draft';
 

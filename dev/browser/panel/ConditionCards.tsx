@@ -1,7 +1,9 @@
 import { CreditCard, RadioTower, ShieldCheck, Smartphone } from 'lucide-react';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { Button, ConditionChoice, ConditionSwitch, PermissionSwitches } from '../controls/controls';
 import { command } from '../host';
+import { conditions } from '../world/conditions';
 import { APP_RUNNING, isHeld } from '../world/locks';
 import { signal } from '../world/signals';
 import { Card } from './Card';
@@ -31,6 +33,7 @@ export function NetworkCard(): ReactElement {
 }
 
 export function PhoneCard(): ReactElement {
+  const hasNoFix = useStore(conditions, ({ gps }) => gps === 'none');
   return (
     <Card icon={Smartphone} title="Phone">
       <div className="buttons">
@@ -44,6 +47,7 @@ export function PhoneCard(): ReactElement {
         label="GPS quality"
         options={{ good: 'Good', weak: 'Weak', none: 'No fix' }}
       />
+      {hasNoFix && <small>The app keeps its last fix for two minutes.</small>}
     </Card>
   );
 }
@@ -60,6 +64,7 @@ export function StoreCard(): ReactElement {
   return (
     <Card icon={CreditCard} title="Store and backup">
       <ConditionSwitch name="storeAvailable" label="Available in this region" />
+      <small>The Subscription screen asks as it opens.</small>
       <ConditionChoice
         name="purchaseOutcome"
         label="A purchase is"

@@ -1,22 +1,23 @@
 import { FileAudio, FileVideo, Monitor } from 'lucide-react';
-import prettyBytes from 'pretty-bytes';
 import type { ReactElement } from 'react';
 import type { DeliveredFile, Deliveries } from '../../protocol';
 import { Switch } from '../controls/controls';
 import { command } from '../host';
 import { Card } from './Card';
 
-function FileLink({ project, day, name, sizeBytes, url }: DeliveredFile): ReactElement {
+function FileLink({ project, day, name, url }: DeliveredFile): ReactElement {
   const Icon = name.includes('_video_') ? FileVideo : FileAudio;
   return (
     <a href={url} target="_blank" rel="noreferrer">
-      {name.includes('_photo_') ? <img src={url} alt="" loading="lazy" /> : <Icon aria-hidden />}
+      {name.includes('_photo_') ? (
+        <img src={url} alt="" loading="lazy" />
+      ) : (
+        <Icon strokeWidth={1.2} aria-hidden />
+      )}
       <span>
         {name}
         <small>{project}</small>
-        <small>
-          Site Media/{day} · {prettyBytes(sizeBytes)}
-        </small>
+        <small>Site Media/{day}</small>
       </span>
     </a>
   );

@@ -7,9 +7,13 @@
   overflow-wrap: anywhere;
   header {
     display: flex;
+    flex-wrap: wrap;
     align-items: center;
     gap: var(--space-gap);
     margin-bottom: var(--space-wideGap);
+  }
+  header a {
+    color: var(--color-link);
   }
   h1 {
     margin: 0;
@@ -53,11 +57,13 @@
 }
 
 .columns {
-  columns: 244px;
-  column-gap: var(--space-wideGap);
-  .card {
-    margin-bottom: var(--space-wideGap);
-    break-inside: avoid;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(244px, 1fr));
+  align-items: start;
+  gap: var(--space-wideGap);
+  > div {
+    display: grid;
+    gap: inherit;
   }
 }
 
@@ -67,6 +73,8 @@
   gap: var(--space-gap);
   .button {
     flex: auto;
+    padding: 0 6px;
+    font-size: 12px;
   }
 }
 
@@ -108,7 +116,7 @@
 }
 
 .deliveries {
-  height: 168px;
+  height: 140px;
   overflow-y: auto;
   border-radius: var(--radius-tile);
   background: var(--color-muted);

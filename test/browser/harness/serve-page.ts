@@ -10,8 +10,7 @@ export default async function servePage() {
   const outDir = await mkdtemp(join(tmpdir(), 'sitecairn-page-'));
   const removeBuild = () => rm(outDir, { recursive: true });
   const root = fileURLToPath(new URL('../page', import.meta.url));
-  const config = () =>
-    mergeConfig(pageConfig(root, 'production'), { build: { outDir }, preview: { port: 0 } });
+  const config = () => mergeConfig(pageConfig(root), { build: { outDir }, preview: { port: 0 } });
 
   await build(config()).catch((error) => removeBuild().then(() => Promise.reject(error)));
   const server = await preview(config());
