@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { Agent, createServer, type IncomingMessage, request, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import type { Writable } from 'node:stream';
+import { Readable, type Writable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { setTimeout as delay } from 'node:timers/promises';
 
 export interface Exchange {
@@ -21,16 +22,22 @@ export interface Exchange {
 interface BodyFault {
   kind: 'cut' | 'stall' | 'flip';
   atByte: number;
+  /** Called if the body gets that far. */
+  onHit?(): void;
 }
 
 export interface Fault {
   request?: BodyFault;
   /** A cut at byte 0 loses the reply to a call that took effect. */
   reply?: BodyFault;
-  /** Keeps the server's reply back until this settles. */
-  holdReply?: Promise<unknown>;
+  /** Keeps the server's reply back until this settles. A function is called as the reply comes. */
+  holdReply?: Promise<unknown> | (() => Promise<unknown>);
   /** Answers with an HTML page in the server's place, as proxies and Wi-Fi logins do. */
   pageStatus?: number;
+  /** Asks the server for this path instead. */
+  path?: string;
+  /** Is shown the request's whole body before any of it is passed on. */
+  onBody?(body: Buffer): void;
 }
 
 export const LOST_REPLY: Fault = { reply: { kind: 'cut', atByte: 0 } };
@@ -39,8 +46,11 @@ export const isPart = ({ method, path }: Exchange) => method === 'PUT' && path.i
 
 export type Link = Awaited<ReturnType<typeof startLink>>;
 
-/** A loopback HTTP proxy that counts what crosses it, and breaks it on request. */
-export async function startLink(targetUrl: string) {
+/**
+ * A loopback HTTP proxy that counts what crosses it, and breaks it on request. For a server that
+ * moves, `target` gives its present address, or nothing while it is away.
+ */
+export async function startLink(target: string | (() => string | undefined)) {
   const agent = new Agent({ keepAlive: true });
   const exchanges: Exchange[] = [];
   const rules = new Set<(exchange: Exchange) => Fault | false | undefined>();
@@ -56,13 +66,17 @@ export async function startLink(targetUrl: string) {
 
   /** Gives the kind of fault that ended the copy early, if one did. */
   async function copy(
-    from: IncomingMessage,
+    from: Readable,
     to: Writable,
     fault: BodyFault | undefined,
     count: (bytes: number) => void,
   ) {
     const endsAt = fault && fault.kind !== 'flip' ? fault.atByte : Infinity;
-    if (endsAt === 0) return fault?.kind;
+    const hit = () => {
+      fault?.onHit?.();
+      return fault?.kind;
+    };
+    if (endsAt === 0) return hit();
     let offset = 0;
     for await (const whole of from.iterator({ destroyOnReturn: false })) {
       const chunk = (whole as Buffer).subarray(0, endsAt - offset);
@@ -72,6 +86,7 @@ export async function startLink(targetUrl: string) {
         fault.atByte < offset + chunk.length
       ) {
         chunk[fault.atByte - offset] ^= 0xff;
+        hit();
       }
       await pace(chunk.length);
       await new Promise((resolve, reject) =>
@@ -79,19 +94,19 @@ export async function startLink(targetUrl: string) {
       );
       count(chunk.length);
       offset += chunk.length;
-      if (offset >= endsAt) return fault?.kind;
+      if (offset >= endsAt) return hit();
     }
     to.end();
   }
 
-  function forward(
-    incoming: IncomingMessage,
-    outgoing: ServerResponse,
-    exchange: Exchange,
-    fault: Fault,
-  ) {
-    const { method, path, headers } = exchange;
-    const upstream = request(new URL(path, targetUrl), { method, headers, agent });
+  function openUpstream({ method, path, headers }: Exchange) {
+    const url = typeof target === 'string' ? target : target();
+    return url ? request(new URL(path, url), { method, headers, agent }) : null;
+  }
+
+  function forward(incoming: Readable, outgoing: ServerResponse, exchange: Exchange, fault: Fault) {
+    const upstream = openUpstream({ ...exchange, path: fault.path ?? exchange.path });
+    if (!upstream) return void outgoing.destroy();
     const cut = () => {
       upstream.destroy();
       outgoing.destroy();
@@ -104,7 +119,7 @@ export async function startLink(targetUrl: string) {
       if (!outgoing.writableFinished && fault.request?.kind !== 'stall') upstream.destroy();
     });
     upstream.on('response', async (reply) => {
-      await fault.holdReply;
+      await (typeof fault.holdReply === 'function' ? fault.holdReply() : fault.holdReply);
       outgoing.writeHead(reply.statusCode ?? 502, reply.headers);
       await copy(reply, outgoing, fault.reply, (bytes) => (exchange.replyBytes += bytes)).then(
         cutIfAsked,
@@ -132,11 +147,23 @@ export async function startLink(targetUrl: string) {
     outgoing.on('close', () => (exchange.open = false));
 
     const fault: Fault = Object.assign({}, ...[...rules].map((rule) => rule(exchange)));
-    if (!fault.pageStatus) return forward(incoming, outgoing, exchange, fault);
-    incoming.resume().on('end', () => {
-      outgoing.writeHead(fault.pageStatus ?? 200, { 'Content-Type': 'text/html' });
-      outgoing.end('<html><body><h1>This is not the page that you asked for</h1></body></html>');
-    });
+    function answer(body: Readable) {
+      if (!fault.pageStatus) return forward(body, outgoing, exchange, fault);
+      body.resume().on('end', () => {
+        outgoing.writeHead(fault.pageStatus ?? 200, { 'Content-Type': 'text/html' });
+        outgoing.end('<html><body><h1>This is not the page that you asked for</h1></body></html>');
+      });
+    }
+
+    const { onBody } = fault;
+    if (!onBody) return answer(incoming);
+    buffer(incoming).then(
+      (body) => {
+        onBody(body);
+        answer(Readable.from(Buffer.from(body)));
+      },
+      () => outgoing.destroy(),
+    );
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
@@ -162,6 +189,15 @@ export async function startLink(targetUrl: string) {
           resolve(exchange);
           return fault;
         });
+      }),
+    /** Brings a request to the server again, or late, with nobody waiting for its reply. */
+    resend: (exchange: Exchange, body: Buffer) =>
+      new Promise<boolean>((resolve) => {
+        const upstream = openUpstream(exchange);
+        if (!upstream) return resolve(false);
+        upstream.on('response', (reply) => reply.resume().on('close', () => resolve(true)));
+        upstream.on('error', () => resolve(false));
+        upstream.end(body);
       }),
     limitTo: (rate: number) => void (bytesPerSecond = rate),
     cutAll: () => server.closeAllConnections(),
