@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { appendFile } from 'node:fs/promises';
 import { cloudAccessOf, TEMPORARY_PROJECT_ID, whyNotRetry } from '@sitecairn/capture-core';
 import { lapseSubscription, nearlyFillStorage } from '@sitecairn/dev/server/accounts';
 import { expect } from 'vitest';
@@ -146,6 +147,27 @@ test('switching it off mid-upload stores nothing', async ({ owner, phone, link, 
 
   await shows(capture, { state: 'staged', backupState: 'none' });
   expect(await owner.client.getUser()).toMatchObject({ storageUsedBytes: 0 });
+});
+
+test('a file that has changed on the phone is not sent, and holds no space', async ({
+  owner,
+  phone,
+  link,
+  desktop,
+  shows,
+}) => {
+  const capture = await phone.shoot();
+  await shows(capture, { state: 'staged' });
+  await desktop.receiveAll();
+  await appendFile(phone.fileOf(capture), 'x');
+  const asked = link.once(isBackupRequest, {});
+
+  await phone.account.settings.setCloudBackup(true);
+
+  await asked;
+  await shows(capture, { backupState: 'none' });
+  await expect.poll(owner.client.getUser).toMatchObject({ storageUsedBytes: 0 });
+  expect(link.partBytes()).toBe(capture.sizeBytes);
 });
 
 test('on a lapse, backup stops and files stay viewable', async ({ api, owner, phone, shows }) => {

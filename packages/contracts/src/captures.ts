@@ -46,6 +46,7 @@ export const captureStatusSchema = z
     expiresAt: instantSchema.nullable(),
     deliveredAt: instantSchema.nullable(),
     backupKey: z.string().nullable(),
+    backupReserved: z.boolean().meta({ description: 'Space is held for an unfinished backup.' }),
     backupDeleted: z.boolean().meta({ description: 'Its owner deleted the backup.' }),
   })
   .meta({ id: 'CaptureStatus' });

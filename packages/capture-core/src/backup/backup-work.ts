@@ -85,7 +85,10 @@ async function storeBackup(
   const upload = await requestBackup(parts, capture, transfer);
   if (!upload) return;
   // An old file that has changed would otherwise be sent and refused over and over.
-  await requireIntactFile(parts.files, capture);
+  await requireIntactFile(parts.files, capture).catch(async (error: unknown) => {
+    await releaseBackup(parts, capture, transfer);
+    throw error;
+  });
   await transfer.sendMissing(upload);
   await parts.library.apply(capture.id, backupOutcomeOf(await transfer.complete(upload)));
 }

@@ -41,11 +41,7 @@ export function createCloudFiles({ api, library, profile, scope }: AccountParts)
         await library.apply(captureId, { type: 'backup_changed', backupState: 'declined' });
     },
     async backUpAgain(captureId) {
-      await library.apply(captureId, {
-        type: 'backup_changed',
-        backupState: 'none',
-        from: 'declined',
-      });
+      await library.apply(captureId, { type: 'backup_asked_again' });
     },
   };
 }

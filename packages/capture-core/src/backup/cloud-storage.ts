@@ -1,7 +1,7 @@
 import type { User } from '@sitecairn/contracts';
 import type { AccountParts } from '../account/parts';
 import { mapInBatches } from '../support/batches';
-import { SECOND } from '../support/time';
+import { MINUTE, SECOND } from '../support/time';
 import { coalesced } from '../support/turns';
 
 const roomOf = (user: User): number => user.storageQuotaBytes - user.storageUsedBytes;
@@ -10,6 +10,8 @@ const roomOf = (user: User): number => user.storageQuotaBytes - user.storageUsed
 export function followCloudStorage({ library, notices, profile, scope }: AccountParts): void {
   const refreshFigure = coalesced(async () => {
     await profile.refresh();
+    // Space can be taken and given back between two figures, which then look alike.
+    await resumeRefused();
     // A run of backups then costs one request a second, not one each.
     await scope.sleep(SECOND);
   });
@@ -39,5 +41,10 @@ export function followCloudStorage({ library, notices, profile, scope }: Account
       if (roomOf(user) > roomOf(before)) scope.run(resumeRefused);
     }),
   );
-  scope.run(resumeRefused);
+  scope.run(async () => {
+    while (!scope.signal.aborted) {
+      scope.run(resumeRefused);
+      await scope.sleep(MINUTE);
+    }
+  });
 }

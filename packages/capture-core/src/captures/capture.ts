@@ -113,6 +113,8 @@ export const captureSchema = z.object({
   backupState: backupStateSchema,
   backupKey: z.string().nullable(),
   backupHasThumbnail: z.boolean(),
+  /** The user wants a deleted backup again, and it is not stored yet. */
+  backupAskedAgain: z.boolean().optional(),
 
   localFile: z.enum(['present', 'deleted', 'missing']),
   hasThumbnail: z.boolean(),

@@ -30,6 +30,8 @@ export type CaptureEvent =
   | { type: 'delivered'; projectId: string; deliveredAt: string | null }
   | { type: 'backup_stored'; backupKey: string }
   | { type: 'backup_changed'; backupState: Exclude<BackupState, 'stored'>; from?: BackupState }
+  | { type: 'backup_reported_deleted' }
+  | { type: 'backup_asked_again' }
   | { type: 'backup_thumbnail_sent' }
   | { type: 'thumbnail_made' }
   | { type: 'local_deleted' }
@@ -140,7 +142,11 @@ export function transition(capture: Capture, event: CaptureEvent, now: number): 
       return deliver(capture, event.projectId, event.deliveredAt, now);
 
     case 'backup_stored':
-      return amend(capture, { backupState: 'stored', backupKey: event.backupKey });
+      return amend(capture, {
+        backupState: 'stored',
+        backupKey: event.backupKey,
+        backupAskedAgain: undefined,
+      });
 
     case 'backup_changed':
       if (event.from && event.from !== capture.backupState) return capture;
@@ -148,7 +154,19 @@ export function transition(capture: Capture, event: CaptureEvent, now: number): 
         backupState: event.backupState,
         backupKey: null,
         backupHasThumbnail: false,
+        ...(event.backupState === 'declined' && { backupAskedAgain: undefined }),
       });
+
+    case 'backup_reported_deleted':
+      // The server goes on saying so until the new request reaches it.
+      return capture.backupAskedAgain
+        ? capture
+        : transition(capture, { type: 'backup_changed', backupState: 'declined' }, now);
+
+    case 'backup_asked_again':
+      return capture.backupState === 'declined'
+        ? { ...capture, backupState: 'none', backupAskedAgain: true }
+        : capture;
 
     case 'backup_thumbnail_sent':
       return amend(capture, { backupHasThumbnail: capture.backupState === 'stored' });

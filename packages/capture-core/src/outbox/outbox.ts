@@ -32,8 +32,7 @@ export interface Outbox {
   readonly status: Live<TransferStatus>;
   /** Called once the library is loaded. */
   start(): void;
-  /** Abandons the capture's running job, so that a new one asks the server where things stand. */
-  restart(id: string): void;
+  isWorkingOn(id: string): boolean;
   noteServer(answers: boolean): void;
 }
 
@@ -174,7 +173,7 @@ export function createOutbox(parts: AccountParts): Outbox {
       );
       if (!scope.signal.aborted) reconsiderAll();
     },
-    restart: (id) => running.get(id)?.abort(),
+    isWorkingOn: (id) => running.has(id),
     noteServer(answers) {
       // Leaving a dead spot or passing a Wi-Fi login page is a reconnect that the system never reports.
       if (answers && !status.getState().serverAnswers) queue.wake();

@@ -25,13 +25,21 @@ function backupEventFor(
   { backupKey, backupDeleted }: CaptureStatus,
 ): CaptureEvent | null {
   if (backupKey) return { type: 'backup_stored', backupKey };
-  if (backupDeleted) return { type: 'backup_changed', backupState: 'declined' };
+  if (backupDeleted) return { type: 'backup_reported_deleted' };
   return backupState === 'stored' ? { type: 'backup_changed', backupState: 'none' } : null;
+}
+
+/** A request that the phone gave up on has reached the server after all, and holds space there. */
+export function hasStrayReservation({ backupState }: Capture, status: CaptureStatus): boolean {
+  return status.backupReserved && backupState !== 'pending';
 }
 
 /** The status takes back something that the phone has been told directly. */
 export function contradicts(capture: Capture, status: CaptureStatus): boolean {
-  const relayLost =
-    capture.state === 'staged' && status.state !== 'staged' && status.state !== 'delivered';
-  return relayLost || capture.backupState === (status.backupKey ? 'declined' : 'stored');
+  const { state, backupState, backupAskedAgain = false } = capture;
+  const relayLost = state === 'staged' && status.state !== 'staged' && status.state !== 'delivered';
+  const backupDiffers = status.backupKey
+    ? backupState === 'declined' || backupAskedAgain
+    : backupState === 'stored';
+  return relayLost || backupDiffers || hasStrayReservation(capture, status);
 }
