@@ -29,7 +29,7 @@ type Reading = { question: Question } | { unknown: string[] };
 
 const NOT = "(?:not|never|yet to|(?:has|have|had|is|are|was|were|did|does|do|could|wo)n'?t)";
 const ARRIVED =
-  '(?:deliver\\w*|upload\\w*|sync\\w*|arriv\\w*|reach\\w*|collect\\w*|receiv\\w*|transfer\\w*|sent|send|made it|go\\w* through|on (?:my|the) (?:computer|desktop|laptop|pc|mac))';
+  '(?:deliver\\w*|upload\\w*|sync\\w*|arriv\\w*|reach\\w*|collect\\w*|receiv\\w*|transfer\\w*|sent|send|made it|go\\w* through|safe|(?:on|to) (?:my|the) (?:computer|desktop|laptop|pc|mac))';
 const BACKED_UP = '(?:back(?:ed)? ?ups?|in the cloud)';
 const words = (pattern: string): RegExp => new RegExp(`\\b(?:${pattern})\\b`, 'g');
 
@@ -50,7 +50,7 @@ const TOPICS: [Topic, RegExp][] = [
   [
     'captures',
     words(
-      'captur\\w*|files?|media|items?|take|took|taken|shoot|shot|record(?:ed)?|filmed|photographed|summar\\w*|activity|happened|did i do|visit\\w*|projects?',
+      'captur\\w*|files?|media|items?|take|took|taken|shoot|shot|record(?:ed)?|filmed|photographed|summar\\w*|overview|activity|happened|did i do|visit\\w*|projects?',
     ),
   ],
 ];
@@ -73,7 +73,7 @@ const TYPES: [CaptureType, RegExp][] = [
 const FILLER = new Set(
   `a about across all already altogether am an and any anything are at be been can cloud computer could
   count currently day days desktop did didn do does done during each else ever everything far files for from get give
-  go going got had has have hey hi how i in is it its just know laptop last latest left list ll m made make many me
+  go going got had has have hey hi how i in is it its job just know laptop last latest left list ll m made make many me
   month much my new next now number of on or our over overall per phone please project projects re recent recently relay remaining right s
   see server show since site sites so some soon still t tell thanks that the there this time to total up us use
   used using ve want was we week were what whats when where which will with work yet you`.split(
@@ -81,7 +81,9 @@ const FILLER = new Set(
   ),
 );
 /** What follows one of these names a project or a day. */
-const NARROWING = /\b(?:at|for|from|in|on|of|since|before|after|until|during|except)\b.*/;
+const NARROWING = /\b(?:many|at|for|from|in|on|of|since|before|after|until|during|except)\b.*/;
+/** The assistant only reads, and must not seem to have obeyed. */
+const COMMAND = /\b(?:delete|remove|erase|move|rename|refile|share|cancel)\b/;
 
 function wordsOf(text: string): string[] {
   return text.match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
@@ -147,7 +149,7 @@ export function readQuestion(typed: string, allProjects: NamedProject[], localNo
   const topic =
     TOPICS.find(([, pattern]) => rest.match(pattern))?.[0] ??
     (types.length > 0 || isBareScope ? 'captures' : null);
-  if (!topic) return { unknown: [] };
+  if (!topic || COMMAND.test(rest)) return { unknown: [] };
 
   // Answering for everything, when one place or day was asked for, would be a wrong answer.
   const unknown = unplaced(NARROWING.exec(rest)?.[0] ?? '');

@@ -25,7 +25,7 @@ export function recordView(capture: Capture): CaptureRecord {
   };
 }
 
-export function statusView(capture: Capture): CaptureStatus & { backupReserved: boolean } {
+export function statusView(capture: Capture): CaptureStatus {
   const { delivery, backup } = capture;
   return {
     id: capture.captureId,
