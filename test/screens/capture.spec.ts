@@ -25,7 +25,7 @@ test('twenty quick presses give twenty captures, even if the user leaves at once
   expect((await phone.captures()).filter(({ interrupted }) => !interrupted)).toHaveLength(20);
 });
 
-test('a photo that the camera fails to take is reported, not confirmed', async ({
+test('a photo that a full phone cannot store is reported, not confirmed', async ({
   page,
   phone,
 }) => {

@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { layout } from '../components/layout';
 import { AssistantScreen } from '../screens/assistant/AssistantScreen';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
@@ -12,17 +13,21 @@ import { CaptureDetailScreen } from '../screens/detail/CaptureDetailScreen';
 import { PhotoViewerScreen } from '../screens/photo-viewer/PhotoViewerScreen';
 import { ProjectPickerScreen } from '../screens/picker/ProjectPickerScreen';
 import { SubscriptionScreen } from '../screens/subscription/SubscriptionScreen';
+import { OUT_OF_SIGHT, useIsCovered } from './covering';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator<StackRoutes>();
 
+function Frame({ children }: { children: ReactNode }): ReactNode {
+  return <View style={[layout.fill, useIsCovered() && OUT_OF_SIGHT]}>{children}</View>;
+}
+
 export const RootStack = memo(function RootStack() {
   return (
     <Stack.Navigator
-      // Covered screens keep their layout, for the same reasons as hidden tabs.
-      detachInactiveScreens={false}
-      screenOptions={{ headerShown: false, cardStyle: layout.fill }}
+      screenOptions={{ headerShown: false, cardStyle: layout.fill, detachPreviousScreen: false }}
+      screenLayout={({ children }) => <Frame>{children}</Frame>}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen

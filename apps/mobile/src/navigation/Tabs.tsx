@@ -8,7 +8,7 @@ import {
   useNavigationState,
 } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { layout } from '../components/layout';
 import { useApp } from '../hooks/useApp';
@@ -16,6 +16,7 @@ import { CaptureScreen } from '../screens/capture/CaptureScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TransfersScreen } from '../screens/transfers/TransfersScreen';
+import { OUT_OF_SIGHT, useIsCovered } from './covering';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -63,9 +64,7 @@ const Tab: TypedNavigator<
 > = createNavigatorFactory(TabNavigator)();
 
 export function Tabs(): ReactNode {
-  const uncovered = useNavigationState(({ routes }) =>
-    routes.every(({ name }) => name === 'Tabs' || name === 'ProjectPicker'),
-  );
+  const uncovered = !useIsCovered();
   return (
     <Tab.Navigator>
       <Tab.Screen name="Capture">{() => <CaptureTab uncovered={uncovered} />}</Tab.Screen>
@@ -83,7 +82,5 @@ function CaptureTab({ uncovered }: { uncovered: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Not `display: 'none'`: a list whose rows measure zero draws all of them and loses its place,
-  // and a burst of photos still needs the camera's view. `visibility` keeps a browser's focus out.
-  hidden: { opacity: 0, pointerEvents: 'none', visibility: 'hidden' } as ViewStyle,
+  hidden: { ...OUT_OF_SIGHT, opacity: 0, pointerEvents: 'none' },
 });
