@@ -38,10 +38,14 @@ export async function openFileStore(root: string): Promise<BrowserFiles> {
     uriOf: (path) =>
       location.origin + FILES_URL + at(path).split('/').map(encodeURIComponent).join('/'),
     async write(path, bytes) {
-      const draft = `${crypto.randomUUID()}.draft`;
-      await disk.append(draft, bytes);
-      await disk.remove(at(path));
-      await disk.move(draft, at(path));
+      // Outside the store, under a name that the next try uses again.
+      const draft = encodeURIComponent(at(path));
+      await navigator.locks.request(draft, async () => {
+        await disk.remove(draft);
+        await disk.append(draft, bytes);
+        await disk.remove(at(path));
+        await disk.move(draft, at(path));
+      });
     },
     async freeBytes() {
       const { quota = 0, usage = 0 } = await navigator.storage.estimate();

@@ -25,13 +25,19 @@ async function waitOnHomeScreen(): Promise<void> {
     await new Promise<void>((open) => root.render(<HomeScreen cause={cause} onOpen={open} />));
 }
 
-/** Every tab has the same storage, and a phone never runs an app twice: the newest tab wins. */
-function becomeOnlyApp(): Promise<void> {
-  return new Promise((resolve) => {
+function holdUntilQuit(lock: string, options: LockOptions = {}): Promise<void> {
+  return new Promise((held) => {
     navigator.locks
-      .request(APP_RUNNING, { steal: true }, () => new Promise(() => resolve()))
+      .request(lock, options, () => new Promise(() => held()))
       .catch(() => quit('replaced'));
   });
+}
+
+/** Every tab has the same storage, and a phone never runs an app twice: the newest tab wins. */
+async function becomeOnlyApp(): Promise<void> {
+  await holdUntilQuit(APP_RUNNING, { steal: true });
+  // The other tab may write until its page is really gone.
+  await holdUntilQuit('app-storage');
 }
 
 async function addLargeVideoFor(core: Core): Promise<string> {
