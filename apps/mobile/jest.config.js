@@ -10,6 +10,8 @@ const untranspiled = [
   'standard-navigation',
   'uuid',
 ];
+/** The parts of them that Node runs as they are. */
+const prebuilt = ['/lib/commonjs/.*js$', '/Renderer/implementations/', '/expo/virtual/streams'];
 
 function projectFor(platform) {
   return {
@@ -17,7 +19,7 @@ function projectFor(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.jest.ts?(x)'],
     transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],
+    transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`, ...prebuilt],
     setupFilesAfterEnv: ['@sitecairn/test/doubles/native/install'],
   };
 }
