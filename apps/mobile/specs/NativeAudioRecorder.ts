@@ -19,6 +19,8 @@ export interface Spec extends TurboModule {
   stop(path: string): void;
   /** Ends the running recording, with the reason `call`, if the user is in one. */
   stopIfInCall(): void;
+  /** iOS only. Sets the audio session up for playing, unless a recording is using it. */
+  readonly prepareForPlayback?: () => void;
   /** The loudness in dBFS, from -160 to 0, about ten times a second. */
   readonly onLevel: CodegenTypes.EventEmitter<number>;
   /** Once for each `start` that resolves, after the file is closed and flushed. */

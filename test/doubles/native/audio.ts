@@ -6,6 +6,7 @@ export const audio = freshEachTest(() => ({
   recordingAt: null as string | null,
   inCall: false,
   hasFocus: false,
+  isSetForPlayback: false,
   screenKeptOn: false,
   seeksInSeconds: [] as number[],
 }));
@@ -28,9 +29,11 @@ export const NativeAudioRecorder = {
     if (audio.recordingAt || audio.inCall) throw rejection('failed');
     writeFileSync(path, 'sound');
     audio.recordingAt = path;
+    audio.isSetForPlayback = false;
   },
   stop: (path: string) => void (path === audio.recordingAt && endAudio('requested')),
   stopIfInCall: () => void (audio.inCall && endAudio('call')),
+  prepareForPlayback: () => void (audio.isSetForPlayback = !audio.recordingAt),
   onLevel: levels.subscribe,
   onEnded: recordingEnds.subscribe,
 };

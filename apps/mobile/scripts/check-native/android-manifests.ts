@@ -25,7 +25,8 @@ const EITHER_APP: Need[] = [
 const NEEDS_BY_MODULE: Record<string, Need[]> = {
   app: [
     ...EITHER_APP,
-    ...['INTERNET', 'ACCESS_NETWORK_STATE', 'WAKE_LOCK', 'CAMERA'].map(permission),
+    ...['INTERNET', 'ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE'].map(permission),
+    ...['WAKE_LOCK', 'CAMERA'].map(permission),
     ...['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'WRITE_EXTERNAL_STORAGE'].map(permission),
     ['application', 'usesCleartextTraffic', '${usesCleartextTraffic}'],
   ],

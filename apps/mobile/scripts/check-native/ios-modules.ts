@@ -2,6 +2,8 @@ import { captures, listFiles, readCode, readPackage } from './app-files';
 import { generateModuleSpecs, type ModuleSpec } from './module-specs';
 
 const MODULES = 'ios/Sitecairn/Modules';
+/** In Swift, each constant has a method of its own instead. */
+const CONSTANT_GETTERS = ['getConstants', 'constantsToExport'];
 
 /** Follows each method from its spec, through the Objective-C++ module, to Swift. */
 export function checkIosModules(app: string): string[] {
@@ -20,14 +22,14 @@ function checkModule(app: string, { name, objcHeader }: ModuleSpec, header: stri
   if (implemented.length === 0) return [`package.json does not register the class in ${path}.`];
 
   const required = signaturesIn(objcHeader, `@protocol Native${name}Spec`);
+  const constants = captures(objcHeader, /RCTRequired<.+> (\w+);/g);
   const inSwift = signaturesIn(header, `@interface SCN${name}`).map(methodName);
   return [
     ...required
       .filter((signature) => !implemented.includes(signature))
       .map((signature) => `${path} lacks ${signature}.`),
-    ...required
-      .map(methodName)
-      .filter((method) => method !== 'constantsToExport' && !inSwift.includes(method))
+    ...[...required.map(methodName), ...constants]
+      .filter((method) => !CONSTANT_GETTERS.includes(method) && !inSwift.includes(method))
       .map((method) => `SwiftModules.h lacks ${method} of SCN${name}.`),
     ...captures(objcHeader, /\(void\)(emit\w+)/g)
       .filter((emitter) => !source.includes(emitter))

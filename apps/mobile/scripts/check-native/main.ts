@@ -14,7 +14,7 @@ import { checkXcodeProject } from './xcode-project';
 /** Takes the app's folder, and gives one sentence for each problem. */
 type Check = (app: string) => string[] | Promise<string[]>;
 
-const CHECKS: Record<string, Check> = {
+const SOURCE_CHECKS: Record<string, Check> = {
   'Xcode project': checkXcodeProject,
   'Property lists': checkPlists,
   'Swift syntax': checkSwiftSyntax,
@@ -23,6 +23,10 @@ const CHECKS: Record<string, Check> = {
   'Android resources': checkAndroidResources,
   'Kotlin syntax': checkKotlinSyntax,
   'Android modules': checkAndroidModules,
+};
+
+/** These take minutes, so they wait until the sources pass. */
+const BUILD_CHECKS: Record<string, Check> = {
   Codegen: checkCodegen,
   Autolinking: checkAutolinking,
   'iOS bundle': (app) => checkBundle(app, 'ios'),
@@ -37,8 +41,8 @@ async function problemsOf(check: Check): Promise<string[]> {
   }
 }
 
-async function main(): Promise<void> {
-  for (const [name, check] of Object.entries(CHECKS)) {
+async function report(checks: Record<string, Check>): Promise<void> {
+  for (const [name, check] of Object.entries(checks)) {
     const problems = await problemsOf(check);
     console.log(`${problems.length === 0 ? 'ok  ' : 'FAIL'} ${name}`);
     for (const problem of problems) {
@@ -46,6 +50,11 @@ async function main(): Promise<void> {
       process.exitCode = 1;
     }
   }
+}
+
+async function main(): Promise<void> {
+  await report(SOURCE_CHECKS);
+  if (!process.exitCode) await report(BUILD_CHECKS);
 }
 
 void main();

@@ -35,6 +35,7 @@ describe('a copy of the native projects', () => {
   it.each([
     ['a Swift method', checkIosModules, `${SWIFT}/LibraryFiles.swift`, /@objc\(flush:reply:\)[\s\S]*?\n {2}}/, 'lacks +flush:reply:'],
     ['an Objective-C++ method', checkIosModules, `${SWIFT}/AudioRecorderModule.mm`, /- \(void\)stop[\s\S]*?\n}/, 'lacks - (void)stop:'],
+    ['an iOS constant', checkIosModules, `${SWIFT}/SwiftModules.h`, /.*libraryRoot;/, 'lacks libraryRoot'],
     ['an iOS event', checkIosModules, `${SWIFT}/WatchLinkModule.mm`, '[weakSelf emitOnChange];', 'never calls emitOnChange'],
     ['an iOS registration', checkIosModules, 'package.json', /"NativeStoreBilling": .*/, 'does not register'],
     ['a Kotlin method', checkAndroidModules, `${KOTLIN}/StoreBillingModule.kt`, /override fun restore[\s\S]*?\n {2}}/, 'lacks restore(String, Promise)'],

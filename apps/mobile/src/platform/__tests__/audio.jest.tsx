@@ -6,6 +6,7 @@ import {
   loseAudioFocus,
   recordingEnds,
 } from '@sitecairn/test/doubles/native/audio';
+import { sensor } from '@sitecairn/test/doubles/native/camera';
 import { folders } from '@sitecairn/test/doubles/native/files';
 import { isIos } from '@sitecairn/test/doubles/native/support';
 import { system } from '@sitecairn/test/doubles/native/system';
@@ -14,6 +15,7 @@ import { join } from 'node:path';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 import type { PlayerHandle } from '../../services';
+import { createPermissions } from '../device/permissions';
 import { createMicrophone } from '../media/microphone';
 import { AudioSessionKeeper, Player } from '../media/Player';
 
@@ -49,15 +51,16 @@ describe('the microphone', () => {
   });
 
   it.each([32, 33])(
-    'asks to notify once where that is needed, and records after a no (API %d)',
+    'asks to notify along with the microphone, never at the record button (API %d)',
     async (version) => {
       jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
-      const microphone = createMicrophone();
-      for (const name of ['1.aac', '2.aac']) {
-        const recording = await microphone.start(name, jest.fn());
-        recording.stop();
-        await recording.ended;
-      }
+      const recording = await record();
+      expect(system.permissionsAsked).toEqual([]);
+      recording.stop();
+      await recording.ended;
+
+      sensor.permissions.microphone = 'not-determined';
+      expect(await createPermissions().request('microphone')).toBe('granted');
       expect(system.permissionsAsked).toEqual(
         isIos || version < 33 ? [] : ['android.permission.POST_NOTIFICATIONS'],
       );
@@ -124,6 +127,14 @@ describe('the player', () => {
       disableAudioSessionManagement: true,
       disableFocus: true,
     });
+  });
+
+  it('takes the iOS audio session back from a recording that has ended', async () => {
+    const recording = await createMicrophone().start('note.aac', jest.fn());
+    recording.stop();
+    await recording.ended;
+    showPlayer();
+    expect(audio.isSetForPlayback).toBe(isIos);
   });
 
   it('has an idle companion on iOS alone', () => {

@@ -1,7 +1,10 @@
-import { Linking } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { type PermissionStatus as CameraStatus, VisionCamera } from 'react-native-vision-camera';
 import NativeLocationPermission from '../../../specs/NativeLocationPermission';
 import type { PermissionName, Permissions, PermissionStatus } from '../../services';
+import { reportError } from '../errors';
+
+const ANDROID_13 = 33;
 
 interface Permission {
   check(): Promise<PermissionStatus>;
@@ -23,16 +26,22 @@ function capturePermission(status: () => CameraStatus, ask: () => Promise<boolea
   };
 }
 
+async function askForMicrophone(): Promise<boolean> {
+  const granted = await VisionCamera.requestMicrophonePermission();
+  // For the recording's notification. Asked at the record button, it would cost the first words.
+  if (granted && Platform.OS === 'android' && Platform.Version >= ANDROID_13) {
+    await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS').catch(reportError);
+  }
+  return granted;
+}
+
 export function createPermissions(): Permissions {
   const permissions: Record<PermissionName, Permission> = {
     camera: capturePermission(
       () => VisionCamera.cameraPermissionStatus,
       () => VisionCamera.requestCameraPermission(),
     ),
-    microphone: capturePermission(
-      () => VisionCamera.microphonePermissionStatus,
-      () => VisionCamera.requestMicrophonePermission(),
-    ),
+    microphone: capturePermission(() => VisionCamera.microphonePermissionStatus, askForMicrophone),
     location: NativeLocationPermission,
   };
   return {

@@ -1,6 +1,7 @@
-import { type ReactElement, useImperativeHandle, useMemo, useRef } from 'react';
+import { type ReactElement, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import Video, { type VideoRef } from 'react-native-video';
+import NativeAudioRecorder from '../../../specs/NativeAudioRecorder';
 import type { PlayerProps } from '../../services';
 
 export function Player({
@@ -20,6 +21,9 @@ export function Player({
     () => ({ seek: (positionMs) => video.current?.seek(positionMs / 1000) }),
     [],
   );
+  useEffect(() => {
+    if (playing && Platform.OS === 'ios') NativeAudioRecorder.prepareForPlayback?.();
+  }, [playing]);
 
   return (
     <Video
@@ -43,7 +47,7 @@ export function Player({
 /**
  * On iOS, whatever its props say, the library changes the audio session when its first player opens
  * and deactivates it when its last one closes. Either would end a recording, so this idle player
- * is the first, and never closes.
+ * is the first, and never closes. The library's native switch would not stop the deactivation.
  */
 export function AudioSessionKeeper(): ReactElement | null {
   if (Platform.OS !== 'ios') return null;

@@ -4,6 +4,8 @@
   <!-- The recorder's permissions come with the common module. -->
   <uses-permission android:name="android.permission.INTERNET" />
   <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
+  <!-- Tells one Wi-Fi network from the next, so that uploads restart at once after a change. -->
+  <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" />
   <uses-permission android:name="android.permission.WAKE_LOCK" />
   <uses-permission android:name="android.permission.CAMERA" />
   <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
@@ -15,7 +17,6 @@
     tools:replace="android:maxSdkVersion" />
 
   <!-- Libraries declare these for features that the app does not use. -->
-  <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
   <uses-permission android:name="android.permission.READ_MEDIA_VISUAL_USER_SELECTED" tools:node="remove" />
   <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
