@@ -2,99 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { ERROR_STATUS, errorBodySchema } from '@sitecairn/contracts';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
-import { JPEG, newSubscriber, useApi } from './support';
+import { furnishedAccount, send } from './route-calls';
+import { useApi } from './support';
 
 const api = useApi();
-
-/** `own`: acts on the caller's account alone. `object`: names something that has an owner. */
-type Access = 'public' | 'own' | 'object';
-type Call = [access: Access, path: string, body?: object];
-
-/** An account with one of everything, and a valid call to each route. */
-async function furnishedAccount() {
-  const owner = await newSubscriber(api);
-  const { client, project, user } = owner;
-  const shot = owner.shoot();
-  const { record } = shot;
-  const { id, relayKey } = await owner.stage(shot);
-  await client.requestBackup(record.captureId);
-  await client.setConsent({ assistantConsent: true, calendarConsent: true });
-  const pathOf = (url: string) => url.slice(api.url.length);
-  const backup = `/backup/${record.captureId}`;
-  const receipt = JSON.stringify({
-    purchaseId: user.id,
-    userId: user.id,
-    expiresAt: '2999-01-01T00:00:00Z',
-  });
-
-  const calls: Record<string, Call> = {
-    'GET /health': ['public', '/health'],
-    'POST /auth/code': ['public', '/auth/code', { email: user.email }],
-    'POST /auth/signin': ['public', '/auth/signin', { email: user.email, code: '123456' }],
-    'GET /media/{key}/{view}': [
-      'public',
-      pathOf((await client.getCloudFile(record.captureId)).previewUrl),
-    ],
-    'GET /calendar/{feedId}/{signature}/site-days.ics': [
-      'public',
-      pathOf((await client.getCalendar()).feedUrl),
-    ],
-    'GET /me': ['own', '/me'],
-    'PATCH /me': ['own', '/me', { assistantConsent: true, calendarConsent: true }],
-    'GET /projects': ['own', '/projects'],
-    'PUT /projects/{id}': ['object', `/projects/${project.id}`, { name: 'Renamed' }],
-    'POST /uploads': ['object', '/uploads', record],
-    'GET /uploads/{id}': ['object', `/uploads/${id}`],
-    'PUT /uploads/{id}/parts/{n}': ['object', `/uploads/${id}/parts/0`, shot.bytes],
-    'POST /uploads/{id}/complete': ['object', `/uploads/${id}/complete`],
-    'GET /captures': ['own', '/captures?since=0'],
-    'GET /relay': ['object', `/relay?projectId=${project.id}&after=0`],
-    'GET /relay/{key}': ['object', `/relay/${relayKey}`],
-    'GET /backup': ['object', `/backup?projectId=${project.id}&day=2027-07-01&after=`],
-    'GET /backup/folders': ['own', '/backup/folders'],
-    'GET /backup/{captureId}': ['object', backup],
-    'POST /backup/{captureId}': ['object', backup, record],
-    'PUT /backup/{captureId}/thumbnail': ['object', `${backup}/thumbnail`, JPEG],
-    'POST /subscription/verify': ['own', '/subscription/verify', { store: 'apple', receipt }],
-    'POST /assistant/requests': [
-      'own',
-      '/assistant/requests',
-      {
-        requestId: randomUUID(),
-        text: 'photos',
-        utcOffsetMinutes: 0,
-        onPhone: { held: 0, queued: 0 },
-      },
-    ],
-    'GET /calendar': ['own', '/calendar'],
-    'POST /relay/{key}/received': [
-      'object',
-      `/relay/${relayKey}/received`,
-      { sha256: record.sha256 },
-    ],
-    'DELETE /uploads/{id}': ['object', `/uploads/${id}`],
-    'DELETE /backup/{captureId}/reservation': ['object', `${backup}/reservation`],
-    'DELETE /backup/{captureId}': ['object', backup],
-    'DELETE /projects/{id}': ['object', `/projects/${project.id}`],
-    'POST /auth/signout': ['own', '/auth/signout'],
-    'DELETE /me': ['own', '/me'],
-  };
-  return { owner, record, calls: Object.entries(calls) };
-}
-
-function send(route: string, path: string, body: unknown, token?: string, headers = {}) {
-  const method = route.split(' ')[0];
-  const raw = typeof body === 'string' || body instanceof Uint8Array;
-  return fetch(api.url + path, {
-    method,
-    headers: {
-      'Content-Type': 'application/json',
-      ...(token && { Authorization: `Bearer ${token}` }),
-      ...headers,
-    },
-    body: method === 'GET' ? undefined : raw ? (body as string) : JSON.stringify(body),
-  });
-}
 
 const documented = new Map<string, { isPublic: boolean }>();
 beforeAll(async () => {
@@ -109,7 +20,7 @@ beforeAll(async () => {
 });
 
 test("every documented route turns away a missing token and keeps out another account's", async () => {
-  const { owner, record, calls } = await furnishedAccount();
+  const { owner, record, calls } = await furnishedAccount(api);
   expect(
     new Map(calls.map(([route, [access]]) => [route, { isPublic: access === 'public' }])),
   ).toEqual(documented);
@@ -128,7 +39,7 @@ test("every documented route turns away a missing token and keeps out another ac
 
   for (const [route, [access, path, body]] of calls) {
     for (const token of [undefined, 'made-up']) {
-      expect((await send(route, path, body, token)).status === 401, route).toBe(
+      expect((await send(api, route, path, body, token)).status === 401, route).toBe(
         access !== 'public',
       );
     }
@@ -136,7 +47,7 @@ test("every documented route turns away a missing token and keeps out another ac
     const stranger = await api.signIn();
     await api.subscribe(stranger);
     await stranger.client.setConsent({ assistantConsent: true, calendarConsent: true });
-    const reply = await send(route, path, body, stranger.token);
+    const reply = await send(api, route, path, body, stranger.token);
     if (access === 'object') expect(reply.status, route).toBe(404);
     expect(await reply.text(), route).not.toMatch(secrets);
   }
@@ -147,7 +58,7 @@ test("every documented route turns away a missing token and keeps out another ac
 
   // The same calls work for the owner, so each refusal above was about who asked.
   for (const [route, [, path, body]] of calls.filter(([, [access]]) => access === 'object')) {
-    expect((await send(route, path, body, owner.token)).ok, route).toBe(true);
+    expect((await send(api, route, path, body, owner.token)).ok, route).toBe(true);
   }
 });
 
@@ -186,7 +97,7 @@ test(
   'malformed input never gets a 500 from any route, only a named refusal',
   { timeout: 180_000 },
   async () => {
-    const { owner, calls } = await furnishedAccount();
+    const { owner, calls } = await furnishedAccount(api);
     const harms = fc.constantFrom('url', 'field', 'field', 'body', 'header');
 
     for (const [route, [, validPath, validBody]] of calls) {
@@ -212,7 +123,7 @@ test(
         const headers =
           harm === 'header' ? { Range: `bytes=${escaped}`, 'Content-Type': escaped } : {};
 
-        const reply = await send(route, pieces.join(''), body, owner.token, headers);
+        const reply = await send(api, route, pieces.join(''), body, owner.token, headers);
         const answer = await reply.text();
         expect(reply.status, `${route}: ${answer}`).toBeLessThan(500);
         if (!reply.ok)
@@ -224,7 +135,7 @@ test(
 );
 
 test('a refusal names the field, and changes nothing', async () => {
-  const { owner, record } = await furnishedAccount();
+  const { owner, record } = await furnishedAccount(api);
   const fresh = { ...record, captureId: randomUUID() };
   for (const [body, message] of [
     [{ ...fresh, lat: 91 }, /^lat:/],
@@ -232,7 +143,7 @@ test('a refusal names the field, and changes nothing', async () => {
     [{ ...fresh, capturedAt: '2027-07-01 09:00' }, /^capturedAt:/],
     ['{"captureId":', /^body: must be valid JSON/],
   ] as const) {
-    const reply = await send('POST', '/uploads', body, owner.token);
+    const reply = await send(api, 'POST', '/uploads', body, owner.token);
     expect(await reply.json()).toEqual({
       error: 'invalid_request',
       message: expect.stringMatching(message),
@@ -248,6 +159,7 @@ test('a page on another origin may call, and may read a refusal', async () => {
     'Access-Control-Request-Headers': 'authorization',
   };
   const preflight = await send(
+    api,
     'OPTIONS',
     `/uploads/${randomUUID()}/parts/0`,
     undefined,
@@ -259,6 +171,8 @@ test('a page on another origin may call, and may read a refusal', async () => {
     'authorization',
   ]);
   expect(
-    (await send('GET', '/me', undefined, '', headers)).headers.get('Access-Control-Allow-Origin'),
+    (await send(api, 'GET', '/me', undefined, '', headers)).headers.get(
+      'Access-Control-Allow-Origin',
+    ),
   ).toBe('*');
 });
