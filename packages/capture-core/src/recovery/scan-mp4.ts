@@ -61,13 +61,11 @@ async function walk(file: ScannedFile): Promise<WholePart | null> {
   const keptMs = new Map<number, number>();
   let keptBytes = 0;
   let largestFragment = 0;
-  let walkedBytes = 0;
   let hasData = false;
   let movie: Movie | undefined;
   let awaited: Samples | null = null;
 
   for (; box; box = await wholeBoxAt(file, box.end)) {
-    walkedBytes = box.end;
     if (box.type === 'moov') {
       movie = readMovie(await contentsOf(file, box));
       const dataFollows = longest(movie.msByTrack) > 0 && !hasData;
@@ -88,14 +86,14 @@ async function walk(file: ScannedFile): Promise<WholePart | null> {
       largestFragment = Math.max(largestFragment, box.end - keptBytes);
       keptBytes = box.end;
       awaited = null;
+      // Android's camera rewrites its one index as it records. Newer samples follow, in no box.
+      if (!movie?.fragmented) break;
     }
   }
 
   const durationMs = longest(keptMs);
   if (!movie?.fragmented) {
-    return durationMs > 0 && walkedBytes === file.sizeBytes
-      ? { sizeBytes: file.sizeBytes, durationMs }
-      : null;
+    return durationMs > 0 ? { sizeBytes: file.sizeBytes, durationMs } : null;
   }
   const allowedTail = TAIL_ALLOWANCE.bytes + TAIL_ALLOWANCE.fragments * largestFragment;
   if (file.sizeBytes - keptBytes > allowedTail) return null;

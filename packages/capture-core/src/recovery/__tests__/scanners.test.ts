@@ -93,3 +93,9 @@ test.for([
     SEEDED,
   );
 });
+
+test('an unfragmented MP4 keeps the samples that follow its index, and gives the indexed duration', async () => {
+  const killed = Buffer.concat([sample('plain.m4a'), sample('tone.aac')]);
+  const whole = await scanMp4(fileOf(killed));
+  expect([whole?.sizeBytes, Math.round(whole!.durationMs! / 100)]).toEqual([killed.length, 20]);
+});
