@@ -95,7 +95,7 @@ test('nothing leads away from a running video, and every screen leads back to ru
 test.describe('the project picker', () => {
   test.use({ projectNames: ['Café Müller fit-out', 'Cable depot'] });
 
-  test('finds a name typed in any case and without accents, also offline', async ({
+  test('finds a name offline, in any case and without accents, and closes with a drag', async ({
     page,
     phone,
   }) => {
@@ -107,6 +107,13 @@ test.describe('the project picker', () => {
     await expect(page.getByRole('radio')).toHaveCount(1);
     await page.getByRole('radio').click();
     await expect(button(page, 'Project: Café Müller fit-out')).toBeVisible();
+
+    await button(page, /^Project: /).click();
+    await page.getByRole('heading', { name: 'Choose a project' }).hover();
+    await page.mouse.down();
+    await page.mouse.move(200, 700, { steps: 6 });
+    await page.mouse.up();
+    await expect(page.getByRole('dialog')).toBeHidden();
   });
 });
 

@@ -37,7 +37,11 @@ test('filters count and show one state, and a refile says what it could not move
   await filter('Failed 0').click();
   await button(page, 'Show all').click();
 
-  await button(page, 'Select').click();
+  await libraryRow(page, 'Photo', 'Staged').hover();
+  await page.mouse.down();
+  await expectShown(page, '1 selected');
+  await page.mouse.up();
+  await page.getByRole('checkbox', { checked: true }).click();
   await expect(button(page, 'Refile')).toBeDisabled();
   await page.getByRole('checkbox', { name: `Select all: ${harbour.name}` }).click();
   await expectShown(page, '3 selected');
@@ -73,6 +77,7 @@ test('a large library draws few rows, shown or hidden, and keeps its place', asy
   expect(await drawn.count()).toBeLessThan(60);
 
   await openFromSettings(page, 'Subscription');
+  await expectShown(page, 'the price is not known');
   await goBack(page);
   expect(await drawn.count()).toBeLessThan(60);
   await openTab(page, 'Library');

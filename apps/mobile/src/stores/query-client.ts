@@ -7,6 +7,9 @@ import type { ToastStore } from './toast-store';
 /** For a mutation whose screen shows the failure itself. Any other failure becomes a toast. */
 export const SHOWS_OWN_FAILURE = { showsOwnFailure: true };
 
+/** For a query to the app store, which fails whenever the phone is offline. That is no fault. */
+export const FAILS_OFFLINE = { failsOffline: true };
+
 export function createQueryClient(
   t: TFunction,
   toasts: ToastStore,
@@ -22,7 +25,11 @@ export function createQueryClient(
       queries: { networkMode: 'always', retry: false, gcTime: 0, refetchOnWindowFocus: false },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
-    queryCache: new QueryCache({ onError: reportUnexpected }),
+    queryCache: new QueryCache({
+      onError(error, { meta }) {
+        if (!meta?.failsOffline) reportUnexpected(error);
+      },
+    }),
     mutationCache: new MutationCache({
       onError(error, _input, _context, { meta }) {
         reportUnexpected(error);

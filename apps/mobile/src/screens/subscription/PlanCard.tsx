@@ -16,6 +16,7 @@ import { useApp } from '../../hooks/useApp';
 import { useAttempt } from '../../hooks/useAttempt';
 import { usePlanSentence } from '../../hooks/usePlanSentence';
 import type { PurchaseResult } from '../../stores/purchase-store';
+import { FAILS_OFFLINE } from '../../stores/query-client';
 
 const RESULT_TONES: Record<PurchaseResult, Tone> = {
   subscribed: 'success',
@@ -34,7 +35,11 @@ export function PlanCard(): ReactNode {
   const { account, format, purchases, services } = useApp();
   const subscribed = useStore(account.profile, (user) => user.subscriptionActive);
   const { working, result } = useStore(purchases);
-  const offer = useQuery({ queryKey: ['offer'], queryFn: () => services.billing.getOffer() });
+  const offer = useQuery({
+    queryKey: ['offer'],
+    queryFn: () => services.billing.getOffer(),
+    meta: FAILS_OFFLINE,
+  });
   const benefits = [
     ['cloud', t('subscription.benefit.backup', { size: format.bytes(STORAGE_QUOTA_BYTES) })],
     [
