@@ -32,6 +32,8 @@ const REPHRASINGS: [RegExp, string][] = [
   [/\b(the )?day before yesterday\b/, '2 days ago'],
   [/\b(this (morning|afternoon|evening)|tonight|todays)\b/, 'today'],
   [/\b(last night|yesterdays)\b/, 'yesterday'],
+  // Left in the question as a word that is not understood, since the range has no start.
+  [/(?<!back |backed )\bup to\b/, 'until'],
   [/\b24 hours\b/, '2 days'],
   [/\b(from|during|for) may\b(?! \d)/, 'in may'],
   // Beside a month it may take 24 for the year 2024, and it never does so with an ordinal.

@@ -32,12 +32,14 @@ export function kindPhrase({ types }: Question): string {
 }
 
 /** Says back what was understood, as in " for Harbour Depot on 3 March 2027". */
-export function scopePhrase({ projects, period }: Question): string {
+export function scopePhrase({ topic, projects, period }: Question): string {
   const where =
     projects.length > 0
       ? ` for ${listed([...new Set(projects.map(({ name }) => namePhrase(name)))])}`
       : '';
   if (!period) return where;
   const [first, last] = [dayPhrase(period.first), dayPhrase(period.last)];
-  return first === last ? `${where} on ${first}` : `${where} from ${first} to ${last}`;
+  const days = first === last ? `on ${first}` : `from ${first} to ${last}`;
+  // The days are those of the captures, never those of their delivery or backup.
+  return topic === 'captures' ? `${where} ${days}` : `${where} (captured ${days})`;
 }

@@ -24,7 +24,7 @@ export interface Question {
   period: Period | null;
 }
 
-/** `unknown` holds words that seem to narrow the question and match nothing. */
+/** `unknown` holds the words that match nothing. */
 type Reading = { question: Question } | { unknown: string[] };
 
 const NOT = "(?:not|never|yet to|(?:has|have|had|is|are|was|were|did|does|do|could|wo)n'?t)";
@@ -71,19 +71,23 @@ const TYPES: [CaptureType, RegExp][] = [
 
 /** Words that carry no meaning of their own in a question about captures. */
 const FILLER = new Set(
-  `a about across all already altogether am an and any anything are at be been can cloud computer could
-  count currently day days desktop did didn do does done during each else ever everything far files for from get give
-  go going got had has have hey hi how i in is it its job just know laptop last latest left list ll m made make many me
-  month much my new next now number of on or our over overall per phone please project projects re recent recently relay remaining right s
-  see server show since site sites so some soon still t tell thanks that the there this time to total up us use
-  used using ve want was we week were what whats when where which will with work yet you`.split(
-    /\s+/,
-  ),
+  `a about across actually all already altogether am an and any anything are at available be been being can check
+  cloud computer confirm could count currently d day days desktop did do does done due during each else ever
+  everything evidence far files find finish finished for free from get give go going got had has have hello hey hi how
+  i if in is it its job just know laptop last latest left let like list ll m made make many me month most much my new
+  next now number of ok on or our over overall per phone please project projects properly re recent recently relay
+  remain remaining remains right s safely see server show since site sites so some soon status still successfully tell
+  thanks that the there this time to total up us usage use used using ve want was we week were what whats when where
+  whether which will with work would yet you`.split(/\s+/),
 );
-/** What follows one of these names a project or a day. */
-const NARROWING = /\b(?:many|at|for|from|in|on|of|since|before|after|until|during|except)\b.*/;
+/** What people call a project, as in "the Jones matter". */
+const PROJECT_NOUNS = ['matter', 'case', 'survey', 'inspection', 'audit', 'folder'];
 /** The assistant only reads, and must not seem to have obeyed. */
-const COMMAND = /\b(?:delete|remove|erase|move|rename|refile|share|cancel)\b/;
+const COMMAND =
+  /\b(?:delete|remove|erase|move|rename|refile|share|cancel)\b|^(?:please |(?:can|could|would) you )*(?:send|upload|back up|sync|deliver|transfer|collect|take|record)\b/;
+/** It counts captures, and would pass that count off as one of these. */
+const OTHER_MEASURE =
+  /\b(?:many|number of) (?:site )?(?:projects|sites|visits|days)\b|\b(?:what|which) (?:days?|time)\b|\bmost\b(?! recent)/;
 
 function wordsOf(text: string): string[] {
   return text.match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
@@ -135,6 +139,21 @@ function closestProjects(typed: string[], projects: NamedProject[]): NamedProjec
   return projects.filter((_project, index) => scores[index] === best);
 }
 
+/** False where every word is known, and the topic's answer would still be about something else. */
+function answerFits({ topic, projects, types, period }: Question, text: string): boolean {
+  const isForAccount = projects.length === 0 && types.length === 0;
+  if (topic === 'credits') return isForAccount;
+  if (topic === 'storage')
+    return (
+      isForAccount && !period && !/\b(?:phone|computer|desktop|laptop|pc|mac|relay)\b/.test(text)
+    );
+  if (topic === 'backedUp' && /\bbackup (?:is )?on\W*$/.test(text)) return false;
+  if (topic === 'expiring') return true;
+  // The only date that a count gives is that of the latest capture, when no day was named.
+  const givesDate = topic === 'captures' && !period;
+  return !/\bnext\b/.test(text) && (givesDate || !/\bwhen\b/.test(text));
+}
+
 export function readQuestion(typed: string, allProjects: NamedProject[], localNow: Date): Reading {
   // Names go first, because one may hold a word such as "March" or "Storage".
   const { named, rest: unnamed } = takeFullNames(foldForSearch(typed), allProjects);
@@ -142,19 +161,18 @@ export function readQuestion(typed: string, allProjects: NamedProject[], localNo
   const projects = named.length > 0 ? named : closestProjects(distinctiveWords(rest), allProjects);
   const types = TYPES.filter(([, pattern]) => rest.match(pattern)).map(([type]) => type);
 
-  const nameWords = new Set(projects.flatMap(({ name }) => wordsOf(foldForSearch(name))));
-  const unplaced = (text: string): string[] =>
-    distinctiveWords(text).filter((word) => !nameWords.has(word));
-  const isBareScope = (projects.length > 0 || period !== null) && unplaced(rest).length === 0;
+  const nameWords = new Set(
+    projects.flatMap(({ name }) => [...wordsOf(foldForSearch(name)), ...PROJECT_NOUNS]),
+  );
+  const unknown = distinctiveWords(rest).filter((word) => !nameWords.has(word));
+  const isBareScope = (projects.length > 0 || period !== null) && unknown.length === 0;
   const topic =
     TOPICS.find(([, pattern]) => rest.match(pattern))?.[0] ??
     (types.length > 0 || isBareScope ? 'captures' : null);
-  if (!topic || COMMAND.test(rest)) return { unknown: [] };
+  if (!topic || COMMAND.test(rest) || OTHER_MEASURE.test(rest)) return { unknown: [] };
+  // "Did I photograph the roof?" must not be answered with a count of every photo.
+  if (unknown.length > 0) return { unknown };
 
-  // Answering for everything, when one place or day was asked for, would be a wrong answer.
-  const unknown = unplaced(NARROWING.exec(rest)?.[0] ?? '');
-  const takesNoScope = topic === 'storage' || topic === 'credits';
-  return unknown.length > 0 && !takesNoScope
-    ? { unknown }
-    : { question: { topic, projects, types, period } };
+  const question = { topic, projects, types, period };
+  return answerFits(question, unnamed) ? { question } : { unknown: [] };
 }
