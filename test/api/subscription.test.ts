@@ -108,6 +108,24 @@ describe('Apple', () => {
     await send(await apple.sign(transaction({ appAccountToken: first.user.id })), first);
     await subscribesNobody(send(await apple.sign(transaction())), 'another account');
   });
+
+  test('a purchase outlives its erased account, for the same address and no other', async () => {
+    const [first, renewal] = await Promise.all(
+      [30, 60].map((days) => apple.sign(transaction({ expiresDate: inDays(days).getTime() }))),
+    );
+    const email = account.user.email!;
+    await send(first);
+    await account.client.deleteUser();
+
+    account = await api.signIn();
+    await subscribesNobody(send(first), 'another account');
+
+    account = await api.signIn(email);
+    expect(account.user.subscriptionActive).toBe(false);
+    expect((await send(first)).subscriptionActive).toBe(true);
+    await account.client.deleteUser();
+    expect((await send(renewal, await api.signIn(email))).subscriptionActive).toBe(true);
+  });
 });
 
 describe('Google', () => {
@@ -156,5 +174,56 @@ describe('Google', () => {
     google.state.down = true;
     onTestFinished(() => void (google.state.down = false));
     await refused(send(buy()), 'store_unavailable');
+  });
+
+  describe('with no word from the phone', () => {
+    const change = (token: string, fields: object) =>
+      Object.assign(google.state.purchases.get(token)!, fields);
+    const isActive = async () => (await account.client.getUser()).subscriptionActive;
+    async function recheckAfter(days: number) {
+      api.clock.advance(days * DAY_MS);
+      onTestFinished(() => api.clock.advance(-days * DAY_MS));
+      const node = await api.startNode();
+      await node.recheckPurchases().finally(() => node.close());
+    }
+
+    test('a renewal is noticed, also after a failed payment', async () => {
+      const token = buy();
+      await send(token);
+      change(token, { subscriptionState: 'SUBSCRIPTION_STATE_ON_HOLD' });
+      await recheckAfter(31);
+      expect(await isActive()).toBe(false);
+      change(token, {
+        subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
+        lineItems: [{ productId: app.productId, expiryTime: inDays(62) }],
+      });
+      await recheckAfter(1);
+      expect(await isActive()).toBe(true);
+    });
+
+    test('a refund ends the subscription, unless another purchase pays for it', async () => {
+      const [shorter, longer] = [buy(), buy()];
+      await send(shorter);
+      await send(longer);
+      change(longer, { subscriptionState: 'SUBSCRIPTION_STATE_EXPIRED' });
+      await recheckAfter(1);
+      expect(await isActive()).toBe(true);
+      change(shorter, { subscriptionState: 'SUBSCRIPTION_STATE_EXPIRED' });
+      await recheckAfter(1);
+      expect(await isActive()).toBe(false);
+    });
+
+    test('neither an outage nor a token that the store cannot find ends it', async () => {
+      const token = buy();
+      await send(token);
+      google.state.down = true;
+      await refused(
+        recheckAfter(1).finally(() => (google.state.down = false)),
+        'store_unavailable',
+      );
+      google.state.purchases.delete(token);
+      await recheckAfter(1);
+      expect(await isActive()).toBe(true);
+    });
   });
 });

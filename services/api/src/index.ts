@@ -3,6 +3,7 @@ import { createCodeMailer } from './features/accounts/code-mail';
 import { createRunningHashes } from './features/content/running-hashes';
 import { type PurgeReport, runPurge } from './features/purge/purge-pass';
 import type { ReceiptVerifiers } from './features/subscription/receipts';
+import { recheckPurchases } from './features/subscription/recheck';
 import { createApp } from './http/app';
 import { startServer } from './http/server';
 import { createSigner } from './signer';
@@ -37,6 +38,8 @@ export interface ApiParts extends StorageParts {
 export interface RunningApi {
   url: string;
   purge(signal?: AbortSignal): Promise<PurgeReport>;
+  /** Asks Google Play about renewals and refunds. */
+  recheckPurchases(signal?: AbortSignal): Promise<void>;
   /** Stops accepting requests, and gives those under way `graceMs` to finish. */
   close(graceMs?: number): Promise<void>;
 }
@@ -63,6 +66,8 @@ export async function startApi(parts: ApiParts): Promise<RunningApi> {
     return {
       url: server.url,
       purge: (signal) => runPurge(storage, signal),
+      recheckPurchases: (signal) =>
+        recheckPurchases({ ...storage, receiptVerifiers: parts.receiptVerifiers }, signal),
       async close(graceMs = 20_000) {
         await Promise.all([server.close(graceMs), changes.close()]);
         await storage.close();

@@ -20,6 +20,9 @@ await runCommand(async () => {
     } catch (failure) {
       if (!signal.aborted) logger.error({ failure }, 'purge failed');
     }
+    await api
+      .recheckPurchases(signal)
+      .catch((failure) => logger.error({ failure }, 'purchase check failed'));
     await delay(HOUR_MS, undefined, { signal }).catch(() => {});
   }
   logger.info('stopping');

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { type Account, captures, segments, signInCodes, users } from '../../db/schema';
 import type { Storage } from '../../storage';
 import { discardContents } from '../content/discard';
+import { noteFormerAccount } from '../subscription/former-accounts';
 import { lockAccount, requireSubscription, updateAccount } from './account';
 
 export function changeConsent(
@@ -32,7 +33,7 @@ export async function eraseAccount(
 ): Promise<void> {
   const contents = await transact(async (tx) => {
     await tx.delete(signInCodes).where(eq(signInCodes.email, email));
-    await lockAccount(tx, id);
+    await noteFormerAccount(tx, await lockAccount(tx, id));
     const withBytes = await tx
       .selectDistinct({ contentId: captures.contentId })
       .from(captures)

@@ -3,7 +3,7 @@ import { SignJWT } from 'jose';
 import { z } from 'zod';
 import { Refusal } from '../../refusal';
 import { HOUR_MS, later } from '../../time';
-import { invalidReceipt, type ReceiptVerifier } from './receipts';
+import { invalidReceipt, NotPaidFor, type ReceiptVerifier } from './receipts';
 
 export const GOOGLE_PLAY_URL = 'https://androidpublisher.googleapis.com';
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
@@ -95,8 +95,7 @@ export function createGoogleVerifier({
       UNKNOWN_PURCHASE_STATUSES,
     );
     const subscription = subscriptionSchema.parse(JSON.parse(found));
-    if (!PAID_STATES.includes(subscription.subscriptionState))
-      throw invalidReceipt('the subscription is not active');
+    if (!PAID_STATES.includes(subscription.subscriptionState)) throw new NotPaidFor();
     const item = subscription.lineItems.find((line) => line.productId === productId);
     if (!item?.expiryTime) throw invalidReceipt('it is for another app or product');
 
@@ -104,6 +103,7 @@ export function createGoogleVerifier({
       purchaseId: createHash('sha256').update(token).digest('hex'),
       accountId: subscription.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? '',
       expiresAt: item.expiryTime,
+      watchable: true,
       async acknowledge() {
         if (subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED') return;
         const url = `${purchasesUrl}/subscriptions/${productId}/tokens/${token}:acknowledge`;

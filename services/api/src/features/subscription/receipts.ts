@@ -8,6 +8,8 @@ interface Purchase {
   /** The account that the app named when it was bought. */
   accountId: string;
   expiresAt: Date;
+  /** Set where the same receipt, verified again later, shows renewals and refunds. */
+  watchable?: boolean;
   /** Tells the store that the purchase was honoured, where it needs telling. */
   acknowledge?(): Promise<void>;
 }
@@ -18,4 +20,12 @@ export type ReceiptVerifiers = Partial<Record<AppStore, ReceiptVerifier>>;
 
 export function invalidReceipt(reason: string): Refusal {
   return new Refusal('invalid_receipt', `This receipt cannot be used: ${reason}.`);
+}
+
+/** The store knows the purchase, and says that it is not paid for now. */
+export class NotPaidFor extends Refusal {
+  constructor() {
+    const { code, message } = invalidReceipt('the subscription is not active');
+    super(code, message);
+  }
 }

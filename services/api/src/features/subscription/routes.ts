@@ -15,7 +15,7 @@ export function subscriptionRoutes(app: App, services: Services): void {
       responses: jsonReply(userSchema),
     }),
     async (c) => {
-      const account = await subscribe(services, c.var.account.id, c.req.valid('json'));
+      const account = await subscribe(services, c.var.account, c.req.valid('json'));
       return c.json(userView(account, services.clock.now()), 200);
     },
   );
