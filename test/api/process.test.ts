@@ -77,6 +77,7 @@ test.each([
     'S3_URL',
     'APPLE_ENVIRONMENT',
   ].map((name) => [`${name} is not valid`, { [name]: 'hunter2' }] as const),
+  ['PUBLIC_URL is not valid', { PUBLIC_URL: 'http://127.0.0.1/?hunter2' }],
   ['S3_REGION is missing', { S3_URL: 'http://127.0.0.1/bucket' }],
   ['SUBSCRIPTION_PRODUCT_ID is missing', { APPLE_BUNDLE_ID: 'app' }],
   [

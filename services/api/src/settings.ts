@@ -120,7 +120,11 @@ export function apiPartsFromSettings(): ApiParts {
       text.regex(/^.*\S@\S.*$/),
       'the address that codes are mailed from',
     ),
-    publicUrl: setting('PUBLIC_URL', webUrl, 'the http(s) URL at which clients reach this server'),
+    publicUrl: setting(
+      'PUBLIC_URL',
+      webUrl.regex(/^[^?#]*$/),
+      'the http(s) URL at which clients reach this server, with no ? or #',
+    ),
     signingSecret: setting('SIGNING_SECRET', text.min(32), '32 or more random characters'),
     host: valueOf('HOST') ?? '127.0.0.1',
     port: setting('PORT', wholeNumber.max(65_535).default(8787), 'a port number'),
