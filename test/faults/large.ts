@@ -6,7 +6,7 @@ import { verifyFolder } from '@sitecairn/desktop';
 import { bundlePrograms, type Bundles, PROGRAM_NAMES } from './bundle';
 import { addProject, type Rig, startRig } from './rig';
 
-// Sends one small and one 5 GiB video from the phone to the computer, and compares each program's
+// Sends videos of up to 5 GiB from the phone to the computer, and compares each program's
 // peak memory. It needs 15 GiB in the temporary folder.
 
 const MIB = 1024 * 1024;

@@ -49,7 +49,12 @@ export async function setScene(rig: Rig, history: ServerHistory, seed: number, t
     ),
     links: { phone: await startLink(rig.apiUrl), desktop: await startLink(rig.apiUrl) },
     traffic: watchTraffic(),
-    conditions: { phoneDiskFull: false, apiClockOffsetMs: 0, apiWasCutShort: false },
+    conditions: {
+      phoneDiskFull: false,
+      apiClockOffsetMs: 0,
+      apiWasCutShort: false,
+      isCuttingDatabase: false,
+    },
 
     problems: [] as string[],
     shown: [] as Shown[],
@@ -101,6 +106,7 @@ export async function startPrograms(scene: Scene) {
     await program.order('fillDiskAfter', Infinity);
   }
   await phone.order('setOnline', true);
+  await phone.order('hurryTimeouts', 1);
   await phone.order('launch');
   await scene.signInPhone(owner);
   await phone.order('hurryTimeouts', TIMEOUT_SPEED);

@@ -1,3 +1,4 @@
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import { setTimeout as delay } from 'node:timers/promises';
 import { isOutgoing } from '@sitecairn/capture-core';
 import { RELAY_RETENTION_DAYS } from '@sitecairn/contracts';
@@ -40,9 +41,19 @@ function startPurge(scene: Scene) {
 
 async function kill(scene: Scene, name: ProgramName, afterMs: number) {
   await delay(afterMs);
+  // A server that loses its database as it starts gives up, and nothing here would start it again.
+  while (name === 'api' && scene.conditions.isCuttingDatabase) await delay(1);
   scene.count(`${name} killed`);
   scene.conditions.apiWasCutShort ||= name === 'api';
   await scene[name].kill();
+}
+
+async function cutDatabase({ api, conditions, count, history }: Scene) {
+  if (api.isStarting() || conditions.isCuttingDatabase) return;
+  conditions.apiWasCutShort = true;
+  conditions.isCuttingDatabase = true;
+  if (await history.cutConnections()) count('database connections cut');
+  conditions.isCuttingDatabase = false;
 }
 
 function moveServerClock(scene: Scene, byMs: number) {
@@ -50,6 +61,20 @@ function moveServerClock(scene: Scene, byMs: number) {
   if (conditions.apiClockOffsetMs + byMs > FURTHEST_SERVER_JUMP_MS) return;
   scene.count(byMs > 0 ? 'clock set ahead' : 'clock set back');
   scene.beside(api.order('setClock', (conditions.apiClockOffsetMs += byMs)));
+}
+
+async function damageStore({ site, count }: Scene, dice: Dice) {
+  const path = dice.pick(await site.blobFiles());
+  if (!path) return;
+  try {
+    if (dice.chance(0.5)) return await rm(path).then(() => count('stored file lost'));
+    const [first] = await readFile(path);
+    if (first === undefined) return;
+    await writeFile(path, Buffer.of(first ^ 0xff), { flag: 'r+' });
+    count('stored byte flipped');
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
+  }
 }
 
 const STEPS = {
@@ -71,13 +96,11 @@ const STEPS = {
     user.capture(dice);
   },
   cutDatabase(scene, _user, dice) {
-    async function cut() {
-      scene.conditions.apiWasCutShort = true;
-      if (await scene.history.cutConnections()) scene.count('database connections cut');
-    }
-    scene.traffic.onNext(dice.pick(AMBUSHES.api), () => {
-      if (!scene.api.isStarting()) scene.beside(cut());
-    });
+    scene.traffic.onNext(dice.pick(AMBUSHES.api), () => scene.beside(cutDatabase(scene)));
+  },
+  damageStore(scene, _user, dice) {
+    const route = dice.pick(['complete', 'download'] as const);
+    scene.traffic.onNext(route, () => scene.beside(damageStore(scene, dice)));
   },
   fillDisk(scene, user, dice) {
     const name = dice.pick(PROGRAM_NAMES);
@@ -154,6 +177,8 @@ const WEIGHTS = {
   pocketPhone: 1,
 };
 const BACKUP_WEIGHTS = { switchBackup: 4, deleteBackup: 2 };
+/** The relay can ask for damaged bytes again. A backup, whose local copy may be gone, cannot. */
+const RELAY_ONLY_WEIGHTS = { damageStore: 5 };
 
 export const nothingIsOnItsWay = ({ onPhone }: Scene) =>
   [...onPhone.values()].every(
@@ -165,7 +190,7 @@ export async function playStorm(scene: Scene, user: User) {
   const { seed, traffic } = scene;
   const plan = createDice(seed, 'plan');
   const usesBackup = plan.chance(0.7);
-  const weights = { ...WEIGHTS, ...(usesBackup && BACKUP_WEIGHTS) };
+  const weights = { ...WEIGHTS, ...(usesBackup ? BACKUP_WEIGHTS : RELAY_ONLY_WEIGHTS) };
   const endings: Promise<void>[] = [];
 
   if (usesBackup && plan.chance(0.6)) user.switchBackup();

@@ -11,6 +11,8 @@ export const FAULTS = [
   'foreign reply',
   'upload byte flipped',
   'download byte flipped',
+  'stored byte flipped',
+  'stored file lost',
   'database connections cut',
   'phone killed',
   'api killed',

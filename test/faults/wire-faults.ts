@@ -6,6 +6,8 @@ import { type Route, routeOf } from './traffic';
 
 /** The share of requests that go wrong. A run has one for each link. */
 const ROUGHNESS = [0.05, 0.15, 0.25, 0.4];
+/** A capture is uploaded in many requests and downloaded in one. */
+const EXTRA_FOR_DOWNLOADS = 0.2;
 const LONGEST_DELAY_BEATS = 60;
 
 type Weights = Partial<Record<FaultName, number>>;
@@ -21,6 +23,7 @@ const ON_ANY_REQUEST: Weights = {
 const ON_WRITES: Weights = { 'request late': 3, 'request repeated': 3 };
 const ON_ROUTE: Partial<Record<Route, Weights>> = {
   part: { 'upload byte flipped': 2 },
+  backup: { 'request late': 10, 'request repeated': 10 },
   download: { 'download byte flipped': 8, 'reply cut or lost': 8, 'reply half-open': 2 },
   news: { 'news repeated': 4, 'reply late': 16 },
 };
@@ -96,6 +99,7 @@ export function roughLink(scene: Scene, side: keyof Scene['links']) {
     const route = routeOf(exchange);
     seen.set(route, (seen.get(route) ?? 0) + 1);
     const dice = createDice(scene.seed, `${side} ${route} ${seen.get(route)}`);
-    return dice.chance(roughness) ? chooseFault(scene, scene.links[side], exchange, dice) : {};
+    const share = roughness + (route === 'download' ? EXTRA_FOR_DOWNLOADS : 0);
+    return dice.chance(share) ? chooseFault(scene, scene.links[side], exchange, dice) : {};
   };
 }

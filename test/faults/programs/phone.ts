@@ -48,7 +48,6 @@ const commands = {
   switchOn(home: string, baseUrl: string) {
     phone = createPhone({ home, baseUrl });
     watchCamera(phone);
-    timeoutSpeed = 1;
     phone.ports.server.http!.adapter = (request) =>
       axios.getAdapter('http')({ ...request, timeout: request.timeout! / timeoutSpeed });
     phone.ports.reportError = (error) => {
