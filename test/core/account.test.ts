@@ -4,7 +4,8 @@ import { TEMPORARY_PROJECT_ID } from '@sitecairn/capture-core';
 import { describe, expect } from 'vitest';
 import { isPart, type Link, LOST_REPLY } from '../harness/link';
 import { sample } from '../harness/node-ports';
-import { isCreate, KIB, libraryFiles, test } from './fixtures';
+import { isCreate, KIB, launchCopyOf, libraryFiles, test } from './fixtures';
+import { recordOnWatch } from './watch-recording';
 
 /** A client with the phone's own token, straight to the API. */
 function asPhone(link: Link, baseUrl: string) {
@@ -139,6 +140,86 @@ describe('deleting the account', () => {
 
     expect(await owner.client.getUser()).toMatchObject({ id: owner.user.id });
     expect(await phone.account.actions.verify(captures[0])).toBe('match');
+  });
+
+  test('takes in nothing that it would then erase unseen', async ({ phone }) => {
+    const { secrets } = phone.ports;
+    const { write } = secrets;
+    let shutter: unknown;
+    // The server has deleted the account, and the phone is about to.
+    secrets.write = async (secret) => {
+      secrets.write = write;
+      await recordOnWatch(phone).send();
+      shutter = await phone.shoot().catch((error) => error.code);
+      await write(secret);
+    };
+
+    await phone.core.deleteAccount(new Set());
+
+    expect([shutter, phone.watchHeard]).toEqual(['capture_failed', []]);
+  });
+
+  test('that fails leaves the camera and the watch working', async ({ phone, link, shows }) => {
+    link.always(({ method }) => method === 'DELETE' && { pageStatus: 502 });
+    await expect(phone.core.deleteAccount(new Set())).rejects.toMatchObject({
+      code: 'foreign_reply',
+    });
+
+    const recording = recordOnWatch(phone);
+    await recording.send();
+    await shows(recording, { state: 'queued' });
+    await shows(await phone.shoot(), { state: 'staged' });
+  });
+
+  test('leaves a running recording alone', async ({ phone }) => {
+    await phone.account.intake.startRecording('audio');
+    await phone.microphone.feed(sample('tone.aac'));
+
+    const refusal = await phone.core.deleteAccount(new Set()).catch((error) => error.code);
+
+    expect(await phone.account.intake.stopRecording()).toMatchObject({ interrupted: false });
+    expect(refusal).toBe('unsaved_captures');
+  });
+
+  test('does not erase a recording that recovery has not brought back yet', async ({ phone }) => {
+    await phone.account.intake.startRecording('audio');
+    await phone.microphone.feed(sample('tone.aac'));
+    let readable = false;
+    const copy = await launchCopyOf(phone, ({ files }) => {
+      const { sha256 } = files;
+      files.sha256 = (path) => (readable ? sha256(path) : Promise.reject(new Error('I/O error')));
+    });
+
+    await expect(copy.core.deleteAccount(new Set())).rejects.toMatchObject({
+      code: 'unsaved_captures',
+    });
+    readable = true;
+    await expect(copy.core.deleteAccount(new Set())).rejects.toMatchObject({
+      code: 'undelivered_captures',
+    });
+    expect(copy.account.library.list()).toMatchObject([{ durationMs: 3042 }]);
+  });
+
+  test('with a file that will not go, locks no later account out', async ({
+    api,
+    owner,
+    phone,
+  }) => {
+    const { files } = phone.ports;
+    const { remove } = files;
+    const capture = await phone.shoot();
+    files.remove = () => Promise.reject(new Error('The file is in use.'));
+    await phone.launch();
+    await phone.core.deleteAccount(new Set([capture.id])).catch(() => undefined);
+    await phone.signIn(`other-${owner.user.email}`, api.latestCode);
+
+    await phone.launch();
+    expect(phone.core.session.getState().status).toBe('signed_in');
+
+    files.remove = remove;
+    await phone.launch();
+    expect(await libraryFiles(phone)).toEqual([]);
+    expect(phone.errors.splice(0)).toHaveLength(2);
   });
 
   test('erases it on the server and on the phone, even when the reply is lost', async ({

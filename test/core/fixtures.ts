@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { cp, mkdtemp, readdir } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Capture } from '@sitecairn/capture-core';
+import type { Capture, Ports } from '@sitecairn/capture-core';
 import { test as base, expect, onTestFinished } from 'vitest';
 import { createDesktopDouble } from '../doubles/desktop';
 import { startTestApi, type TestAccount, type TestApi } from '../harness/api';
@@ -33,12 +33,13 @@ export async function libraryFiles({ root }: HeadlessPhone) {
 }
 
 /** The phone as it is on disk at this instant, launched offline from another folder. */
-export async function launchCopyOf(phone: HeadlessPhone) {
+export async function launchCopyOf(phone: HeadlessPhone, prepare?: (ports: Ports) => void) {
   const home = await mkdtemp(join(tmpdir(), 'sitecairn-phone-'));
   await cp(phone.home, home, { recursive: true, filter: (path) => !path.endsWith('drafts') });
   const copy = createPhone({ home, baseUrl: phone.ports.server.baseUrl });
   onTestFinished(() => copy.close());
   copy.setOnline(false);
+  prepare?.(copy.ports);
   await copy.launch();
   return copy;
 }

@@ -231,6 +231,16 @@ describe('the photo library', () => {
     await expect.poll(outcome).toEqual([false, [{ kind: 'photos_denied' }]]);
   });
 
+  test('takes no for an answer', async ({ phone }) => {
+    const { settings } = phone.account;
+    const answers = [true, false, true];
+    phone.ports.photoLibrary.requestAccess = async () => answers.shift()!;
+    await settings.setCopyToPhotos(true);
+    await phone.shoot();
+    await phone.quit();
+    expect([settings.getState().copyToPhotos, answers]).toEqual([false, [true]]);
+  });
+
   test('cannot fail a capture', async ({ phone, shows }) => {
     phone.ports.photoLibrary.add = () => Promise.reject(new Error('The library is full.'));
     await phone.account.settings.setCopyToPhotos(true);

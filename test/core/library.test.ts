@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile, rename, writeFile } from 'node:fs/promises';
 import { TEMPORARY_PROJECT_ID } from '@sitecairn/capture-core';
 import { describe, expect } from 'vitest';
 import { addProject, isCreate, test } from './fixtures';
@@ -162,4 +162,59 @@ test('Free up space over mixed states removes only delivered files', async ({
     freeableBytes: 0,
     localBytes: 3 * held.sizeBytes,
   });
+});
+
+describe('Delete local copy keeps an undelivered file', () => {
+  test('while the server cannot vouch for its backup', async ({
+    api,
+    owner,
+    phone,
+    link,
+    shows,
+  }) => {
+    await api.subscribe(owner);
+    await phone.account.profile.refresh();
+    await phone.account.settings.setCloudBackup(true);
+    const capture = await phone.shoot();
+    await shows(capture, { state: 'staged', backupHasThumbnail: true });
+    phone.setOnline(false);
+    link.always(() => ({ pageStatus: 200 }));
+    await owner.client.deleteBackup(capture.id);
+
+    await expect(phone.account.actions.deleteLocal(phone.now(capture))).rejects.toMatchObject({
+      code: 'foreign_reply',
+    });
+    expect(await phone.account.actions.verify(capture)).toBe('match');
+  });
+
+  test('that was missing at launch and has come back', async ({ phone }) => {
+    phone.setOnline(false);
+    const capture = await phone.shoot();
+    await rename(phone.fileOf(capture), `${phone.home}/away`);
+    await phone.launch();
+    await rename(`${phone.home}/away`, phone.fileOf(capture));
+
+    await expect(phone.account.actions.deleteLocal(capture)).rejects.toMatchObject({
+      code: 'only_copy',
+    });
+    expect(await phone.account.actions.verify(capture)).toBe('match');
+  });
+});
+
+test('a sign-out lets a refile finish, so nothing writes to a closed library', async ({
+  phone,
+}) => {
+  phone.setOnline(false);
+  const { actions, library } = phone.account;
+  const captures = await Promise.all(Array.from({ length: 50 }, () => phone.shoot()));
+  await expect.poll(() => library.list().every(({ hasThumbnail }) => hasThumbnail)).toBe(true);
+
+  const refiling = actions.refile(
+    captures.map(({ id }) => id),
+    TEMPORARY_PROJECT_ID,
+  );
+  await phone.core.signOut();
+  const heldAtSignOut = library.summary.getState().byState.held;
+
+  expect([(await refiling).moved, heldAtSignOut]).toEqual([50, 50]);
 });

@@ -1,37 +1,13 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, rename, writeFile } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { WATCH_INBOX_FOLDER, type WatchManifest, whyNotRefile } from '@sitecairn/capture-core';
+import { WATCH_INBOX_FOLDER, whyNotRefile } from '@sitecairn/capture-core';
 import { expect } from 'vitest';
 import { sample } from '../harness/node-ports';
 import type { HeadlessPhone } from '../harness/phone';
-import { addProject, sha256Of, test } from './fixtures';
+import { addProject, test } from './fixtures';
+import { recordOnWatch } from './watch-recording';
 
 const tone = sample('tone.aac');
-
-function recordOnWatch(phone: HeadlessPhone) {
-  const manifest: WatchManifest = {
-    version: 1,
-    captureId: randomUUID(),
-    sha256: sha256Of(tone),
-    mimeType: 'audio/aac',
-    capturedAt: new Date(phone.clock.now()).toISOString().replace('Z', '+00:00'),
-    durationMs: 3042,
-    deviceModel: 'Watch',
-    osVersion: 'watchOS 26',
-  };
-  phone.clock.advance(3042);
-
-  async function send(bytes = tone) {
-    const stem = join(phone.root, WATCH_INBOX_FOLDER, manifest.captureId);
-    await mkdir(join(phone.root, WATCH_INBOX_FOLDER), { recursive: true });
-    await writeFile(`${stem}.media`, bytes);
-    await writeFile(`${stem}.draft`, JSON.stringify(manifest));
-    await rename(`${stem}.draft`, `${stem}.json`);
-    phone.watchNews.set(null);
-  }
-  return { id: manifest.captureId, manifest, send };
-}
 
 async function passSeconds(phone: HeadlessPhone, seconds: number) {
   for (let second = 0; second < seconds; second += 1) {
@@ -139,4 +115,26 @@ test('a recording that is refiled in time uploads into the new project', async (
   expect(await desktop.listRelay()).toMatchObject([
     { capture: { projectId: otherId, source: 'watch' } },
   ]);
+});
+
+test('a sign-in under a clock that ran ahead still owns what is recorded after it', async ({
+  api,
+  owner,
+  phone,
+  shows,
+}) => {
+  const year = 365 * 24 * 3_600_000;
+  await phone.core.signOut();
+  phone.clock.set(phone.clock.now() + year);
+  await phone.signIn(`other-${owner.user.email}`, api.latestCode);
+  await phone.launch();
+
+  phone.foreground.set(false);
+  phone.clock.set(phone.clock.now() - year);
+  phone.foreground.set(true);
+  phone.clock.advance(1000);
+  const recording = recordOnWatch(phone);
+  await recording.send();
+
+  await shows(recording, { state: 'held' });
 });

@@ -8,6 +8,7 @@ type CoreErrorCode =
   | 'project_not_found'
   | 'subscription_required'
   | 'only_copy'
+  | 'unsaved_captures'
   | 'undelivered_captures';
 
 /** The core refused or failed an action that the user asked for. */

@@ -2,6 +2,7 @@ import type { ApiClient } from '@sitecairn/api-client';
 import type { User } from '@sitecairn/contracts';
 import { type CloudFiles, createCloudFiles } from '../backup/cloud-files';
 import { followCloudStorage } from '../backup/cloud-storage';
+import { CoreError } from '../errors';
 import { createIntake, type Intake } from '../intake/intake';
 import { createThumbnails } from '../intake/thumbnails';
 import { createLibraryActions, type LibraryActions } from '../library/actions';
@@ -12,10 +13,10 @@ import { followStatusFeed } from '../outbox/status-feed';
 import type { Phone } from '../phone';
 import { recoverLibrary } from '../recovery/recovery';
 import { openRecoveryLog, type RecoveryReport } from '../recovery/report';
-import type { Live } from '../support/live';
+import { createLive, type Live } from '../support/live';
 import { createScope } from '../support/scope';
 import { createWatchPrompt, type WatchPrompt } from '../watch/project-prompt';
-import { followWatchInbox } from '../watch/inbox';
+import { createWatchInbox } from '../watch/inbox';
 import { recordsOf } from './account-storage';
 import { type Assistant, createAssistant } from './assistant';
 import { keepAccountFresh } from './keep-fresh';
@@ -45,8 +46,11 @@ export interface Account {
 
 export interface OpenAccount {
   account: Account;
-  /** Saves a running recording, and waits until all that was captured is in the library. */
-  settle(): Promise<void>;
+  /**
+   * Runs `task` with all that was captured in the library, and takes nothing more in unless it
+   * fails. Rejects with `unsaved_captures` while the phone holds a capture that is not listed yet.
+   */
+  freeze(task: () => Promise<void>): Promise<void>;
   /** Saves a running recording, and ends all background work. It deletes nothing. */
   close(): Promise<void>;
 }
@@ -56,7 +60,17 @@ export async function openAccount(phone: Phone, api: ApiClient, user: User): Pro
   const scope = createScope(phone);
   const library = createLibrary({ files: phone.files, records }, phone.clock);
   const notices = createNoticeBoard();
-  const base: AccountBase = { ...phone, userId: user.id, records, api, scope, notices, library };
+  const frozen = createLive(false);
+  const base: AccountBase = {
+    ...phone,
+    userId: user.id,
+    records,
+    api,
+    scope,
+    notices,
+    library,
+    frozen,
+  };
 
   const [profile, projects, recovery] = await Promise.all([
     openProfile(base, user),
@@ -69,18 +83,21 @@ export async function openAccount(phone: Phone, api: ApiClient, user: User): Pro
   const thumbnails = createThumbnails(parts);
   const intake = createIntake(parts, thumbnails);
   const outbox = createOutbox(parts);
+  const watchInbox = createWatchInbox(parts);
   const watchPrompt = createWatchPrompt(parts);
   followRemovedProjects(parts);
   keepAccountFresh(parts);
 
+  const recover = (): Promise<boolean> => recoverLibrary(parts, recovery, intake.hasStarted);
+
   async function launch(): Promise<void> {
     await scope.persist(() => library.load(scope.signal));
     outbox.start();
-    await scope.persist(() => recoverLibrary(parts, recovery, intake.hasStarted));
+    await recover();
     followStatusFeed(parts, outbox);
     followCloudStorage(parts);
     scope.run(thumbnails.makeMissing);
-    await followWatchInbox(parts);
+    await watchInbox.follow();
   }
 
   const launched = scope.track(launch()).catch(phone.reportError);
@@ -101,9 +118,20 @@ export async function openAccount(phone: Phone, api: ApiClient, user: User): Pro
       assistant: createAssistant(parts),
       launched,
     },
-    async settle() {
-      await intake.endRecording();
-      await Promise.all([intake.whenSaved(), launched]);
+    async freeze(task) {
+      const { recording, savingCount } = intake.getState();
+      if (recording || savingCount > 0 || !library.summary.getState().loaded)
+        throw new CoreError('unsaved_captures');
+      frozen.set(true);
+      try {
+        await launched;
+        await watchInbox.drain();
+        if (!(await recover())) throw new CoreError('unsaved_captures');
+        await task();
+      } catch (error) {
+        frozen.set(false);
+        throw error;
+      }
     },
     async close() {
       await intake.endRecording();

@@ -2,6 +2,7 @@ import type { ApiClient } from '@sitecairn/api-client';
 import type { Library } from '../library/library';
 import type { NoticeBoard } from '../notices';
 import type { Phone } from '../phone';
+import type { Live } from '../support/live';
 import type { Scope } from '../support/scope';
 import type { ProfileKeeper } from './profile';
 import type { ProjectDirectory } from './projects';
@@ -14,6 +15,8 @@ export interface AccountBase extends Phone {
   scope: Scope;
   notices: NoticeBoard;
   library: Library;
+  /** True while the account is being deleted. No capture is taken in then. */
+  frozen: Live<boolean>;
 }
 
 export interface AccountParts extends AccountBase {

@@ -27,6 +27,7 @@ export interface SessionActions {
   /**
    * Erases the account on the server and on this phone. Rejects with `undelivered_captures` unless
    * `releasedIds` names each capture that was never delivered: shared out, or expressly discarded.
+   * Rejects with `unsaved_captures` while one is being recorded, saved or recovered.
    */
   deleteAccount(releasedIds: ReadonlySet<string>): Promise<void>;
 }
@@ -71,6 +72,7 @@ export function createSessionKeeper(
     session.set({ status: 'signed_out', cause, email });
   }
 
+  /** Each launch tries again, so a file that will not go keeps nobody from the camera. */
   async function finishErasing(): Promise<void> {
     const { userIdToErase } = credentials.getState();
     if (!userIdToErase) return;
@@ -94,7 +96,7 @@ export function createSessionKeeper(
   return {
     resume: () =>
       inTurn(async () => {
-        await finishErasing();
+        await finishErasing().catch(phone.reportError);
         const { signIn } = credentials.getState();
         await (signIn ? open(signIn) : leave(null));
         scope.run(revokeTokens);
@@ -128,19 +130,17 @@ export function createSessionKeeper(
     deleteAccount: (releasedIds) =>
       inTurn(async () => {
         if (!current) return;
-        const { account, token, user, settle } = current;
-        await settle();
-        if (
-          account.library
-            .list()
-            .some(({ id, state }) => state !== 'delivered' && !releasedIds.has(id))
-        ) {
-          throw new CoreError('undelivered_captures');
-        }
-        await deleteOnServer(clientFor(token));
-        await credentials.update((saved) => ({ ...saved, signIn: null, userIdToErase: user.id }));
+        const { account, token, user, freeze } = current;
+        await freeze(async () => {
+          const captures = account.library.list();
+          if (captures.some(({ id, state }) => state !== 'delivered' && !releasedIds.has(id)))
+            throw new CoreError('undelivered_captures');
+          await deleteOnServer(clientFor(token));
+          await credentials.update((saved) => ({ ...saved, signIn: null, userIdToErase: user.id }));
+        });
         await close();
-        await finishErasing().finally(() => leave('account_deleted'));
+        await finishErasing().catch(phone.reportError);
+        await leave('account_deleted');
       }),
   };
 }

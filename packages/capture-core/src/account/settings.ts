@@ -35,6 +35,8 @@ export interface Settings extends Live<SettingValues> {
 export interface SettingsStore extends Settings {
   /** Where a capture that starts now is filed. */
   activeFiling(): Filing;
+  /** Turns the copies to the photo library off, with a notice. */
+  notePhotosDenied(): Promise<void>;
 }
 
 export async function openSettings(parts: Omit<AccountParts, 'settings'>): Promise<SettingsStore> {
@@ -59,18 +61,27 @@ export async function openSettings(parts: Omit<AccountParts, 'settings'>): Promi
     await filingLog.note(userId, filing);
   }
 
+  async function notePhotosDenied(): Promise<void> {
+    await change({ copyToPhotos: false });
+    notices.post({ kind: 'photos_denied' });
+  }
+
   // Tells the watch's log whose phone this is now, and drops a project that is no longer listed.
   scope.run(() => setActiveProject(activeFiling().projectId));
+  // The clock may have been set back while the app was away.
+  scope.own(
+    parts.foreground.subscribe(() => scope.run(() => filingLog.note(userId, activeFiling()))),
+  );
 
   return {
     ...values,
     activeFiling,
     setActiveProject,
-    async setCopyToPhotos(on) {
-      const copyToPhotos = on && (await photoLibrary.requestAccess());
+    notePhotosDenied,
+    async setCopyToPhotos(copyToPhotos) {
+      if (copyToPhotos && !(await photoLibrary.requestAccess())) return notePhotosDenied();
       await change({ copyToPhotos });
       if (copyToPhotos) notices.dismiss('photos_denied');
-      else if (on) notices.post({ kind: 'photos_denied' });
     },
     async setCloudBackup(cloudBackup) {
       if (cloudBackup && !profile.getState().subscriptionActive)

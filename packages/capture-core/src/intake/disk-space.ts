@@ -17,12 +17,18 @@ export interface SpaceStatus {
 }
 
 export interface DiskSpace extends Live<SpaceStatus> {
+  /** Never rejects: a phone that cannot tell its free space must still capture. */
   check(): Promise<SpaceStatus>;
   /**
    * Stores whose failed writes give up a reserve file and try again. So a phone that something else
    * has filled can still enter its last recording, and record the deletions that make room.
    */
   protect(storage: AccountStorage): AccountStorage;
+}
+
+function levelOf(freeBytes: number | null): SpaceStatus['level'] {
+  if (freeBytes === null || freeBytes >= LOW_BYTES) return 'ample';
+  return freeBytes < FULL_BYTES ? 'full' : 'low';
 }
 
 export function createDiskSpace(files: FileStore): DiskSpace {
@@ -50,8 +56,8 @@ export function createDiskSpace(files: FileStore): DiskSpace {
   return {
     ...status,
     async check() {
-      const freeBytes = await files.freeBytes();
-      const level = freeBytes < FULL_BYTES ? 'full' : freeBytes < LOW_BYTES ? 'low' : 'ample';
+      const freeBytes = await files.freeBytes().catch(() => null);
+      const level = levelOf(freeBytes);
       set({ level, freeBytes });
       // The next check tries again, and a capture must not fail over its reserve.
       if (level !== 'full') await inTurn(keepReserve).catch(() => undefined);

@@ -42,7 +42,6 @@ export interface IntakeKeeper extends Intake {
   hasStarted(id: string): boolean;
   /** Ends a running recording because the account is closing. */
   endRecording(): Promise<void>;
-  whenSaved(): Promise<void>;
 }
 
 export function createIntake(parts: AccountParts, thumbnails: Thumbnails): IntakeKeeper {
@@ -54,7 +53,7 @@ export function createIntake(parts: AccountParts, thumbnails: Thumbnails): Intak
   });
   const level = createLive(0);
   const startedIds = new Set<string>();
-  const unsaved = new Set<Promise<unknown>>();
+  const delayedIds = new Set<string>();
   let take: { started: Promise<GuardedRecording>; saved: Promise<Capture | null> } | null = null;
 
   const show = (changes: Partial<IntakeStatus>): void => set({ ...status.getState(), ...changes });
@@ -75,23 +74,24 @@ export function createIntake(parts: AccountParts, thumbnails: Thumbnails): Intak
   }
 
   function saving<T>(work: Promise<T>): Promise<T> {
-    const tracked = scope.track(work).finally(() => {
-      unsaved.delete(tracked);
-      show({ savingCount: unsaved.size });
-    });
-    show({ savingCount: unsaved.add(tracked).size });
-    return tracked;
+    const count = (change: number): void =>
+      show({ savingCount: status.getState().savingCount + change });
+    count(1);
+    return scope.track(work).finally(() => count(-1));
   }
 
+  /** The user must hear at once that nothing was captured, so what stays is left to recovery. */
+  const clearUp = (origin: CaptureOrigin): Promise<void> =>
+    discard(files, origin).catch(parts.reportError);
+
   async function commit(origin: CaptureOrigin, end: CaptureEnd): Promise<Capture | null> {
-    let delayed = false;
     const onDelay = (): void => {
-      delayed = true;
+      delayedIds.add(origin.id);
       notices.post({ kind: 'save_delayed' });
     };
     const capture = await scope.persist(() => seal(parts, origin, end), onDelay);
-    await scope.persist(() => (capture ? library.add(capture) : discard(files, origin)), onDelay);
-    if (delayed) notices.dismiss('save_delayed');
+    await (capture ? scope.persist(() => library.add(capture), onDelay) : clearUp(origin));
+    if (delayedIds.delete(origin.id) && delayedIds.size === 0) notices.dismiss('save_delayed');
     scope.run(diskSpace.check);
     if (!capture) return null;
 
@@ -115,9 +115,20 @@ export function createIntake(parts: AccountParts, thumbnails: Thumbnails): Intak
     );
   }
 
-  async function shoot(origin: CaptureOrigin): Promise<Capture> {
+  /** Should this fail, the camera or recorder is never started, so there is nothing to salvage. */
+  async function prepare(origin: CaptureOrigin): Promise<void> {
     try {
       await announce(files, origin);
+    } catch (error) {
+      await clearUp(origin);
+      throw await failure(error);
+    }
+  }
+
+  async function shoot(origin: CaptureOrigin): Promise<Capture> {
+    if (parts.frozen.getState()) throw new CoreError('capture_failed');
+    await prepare(origin);
+    try {
       await camera.takePhoto(origin.localPath);
     } catch (error) {
       return (await salvage(origin)) ?? Promise.reject(await failure(error));
@@ -136,7 +147,12 @@ export function createIntake(parts: AccountParts, thumbnails: Thumbnails): Intak
     show({ recording: { ...running, startedAt: null } });
     try {
       if ((await diskSpace.check()).level === 'full') throw new CoreError('phone_full');
-      await announce(files, origin);
+      await prepare(origin);
+    } catch (error) {
+      clearRecording();
+      throw error;
+    }
+    try {
       const recording = await recorderFor(type).start(origin.localPath, level.set);
       show({ recording: { ...running, startedAt: clock.uptime() } });
       return guardRecording(parts, recording, origin.localPath);
@@ -184,7 +200,7 @@ export function createIntake(parts: AccountParts, thumbnails: Thumbnails): Intak
 
     async startRecording(type) {
       if (take) throw new CoreError('already_recording');
-      if (scope.signal.aborted) throw new CoreError('capture_failed');
+      if (scope.signal.aborted || parts.frozen.getState()) throw new CoreError('capture_failed');
       const origin = originNow(type, recorderFor(type).mimeType);
       const started = beginRecording(type, origin);
       const saved = started.then(
@@ -211,7 +227,5 @@ export function createIntake(parts: AccountParts, thumbnails: Thumbnails): Intak
       recording?.stop('signed_out');
       await recording?.ended;
     },
-
-    whenSaved: async () => void (await Promise.allSettled([...unsaved])),
   };
 }

@@ -8,9 +8,9 @@ export async function copyToPhotoLibrary(
 ): Promise<void> {
   if (type === 'audio' || !settings.getState().copyToPhotos) return;
   try {
-    // Access may have been withdrawn since, and asking again then turns the switch off.
+    // Access may have been withdrawn since the switch went on.
     if (await photoLibrary.requestAccess()) await photoLibrary.add(type, localPath);
-    else await settings.setCopyToPhotos(true);
+    else await settings.notePhotosDenied();
   } catch {
     notices.post({ kind: 'photo_copy_failed' });
   }

@@ -1,7 +1,11 @@
 import type { AccountParts } from '../account/parts';
 import type { Capture } from '../captures/capture';
 import { thumbnailPathOf } from '../captures/paths';
+import { SECOND, sleep } from '../support/time';
 import { createTurns } from '../support/turns';
+
+/** A decoder that hangs on a cut video would hold up every later thumbnail, and a sign-out. */
+const TIME_LIMIT_MS = 30 * SECOND;
 
 export interface Thumbnails {
   make(capture: Capture): Promise<void>;
@@ -9,20 +13,22 @@ export interface Thumbnails {
   makeMissing(): Promise<void>;
 }
 
-export function createThumbnails({ library, scope, thumbnailer }: AccountParts): Thumbnails {
+export function createThumbnails({ clock, library, scope, thumbnailer }: AccountParts): Thumbnails {
   // Decoding a burst of full-size photos at once would exhaust the phone's memory.
   const inTurn = createTurns();
 
   async function make(capture: Capture): Promise<void> {
     const { id, type, localPath } = capture;
     if (type === 'audio' || scope.signal.aborted) return;
-    try {
-      await thumbnailer.make(type, localPath, thumbnailPathOf(capture));
-    } catch {
+    const over = new AbortController();
+    const made = await Promise.race([
+      thumbnailer.make(type, localPath, thumbnailPathOf(capture)).then(() => true),
+      sleep(clock, TIME_LIMIT_MS, over.signal),
+    ])
       // A file that was cut short may have no picture to take. It shows its type's icon instead.
-      return;
-    }
-    await library.apply(id, { type: 'thumbnail_made' });
+      .catch(() => false);
+    over.abort();
+    if (made) await library.apply(id, { type: 'thumbnail_made' });
   }
 
   return {

@@ -2,7 +2,7 @@ import { isRefusal } from '@sitecairn/api-client';
 import type { AccountParts } from '../account/parts';
 import type { Capture } from '../captures/capture';
 import { isFreeable, whyNotDeleteLocal } from '../captures/rules';
-import { CoreError, isRemoteError } from '../errors';
+import { CoreError } from '../errors';
 import type { FileStore } from '../ports';
 import { mapInBatches } from '../support/batches';
 
@@ -19,7 +19,7 @@ export interface LibraryActions {
   verify(capture: Capture): Promise<Verdict>;
   refile(ids: readonly string[], projectId: string): Promise<RefileResult>;
   retry(ids: readonly string[]): Promise<void>;
-  /** Rejects with `only_copy` unless the capture is delivered or backed up. */
+  /** Rejects unless the capture is delivered, or the server confirms now that it is backed up. */
   deleteLocal(capture: Capture): Promise<void>;
   /** Deletes the local copy of every delivered capture, and gives the bytes freed. */
   freeUpSpace(): Promise<number>;
@@ -35,51 +35,54 @@ export function createLibraryActions({
   files,
   library,
   projects,
+  scope,
 }: AccountParts): LibraryActions {
+  /** Gives the bytes freed, which are none when the file has to stay. */
   async function removeFile({ id }: Capture): Promise<number> {
     // The row goes first: a file left by a kill is cleared at launch, while the other order
     // would leave a row that claims a file.
     const capture = await library.apply(id, { type: 'local_deleted' });
-    if (capture.localFile === 'present') throw new CoreError('only_copy');
+    if (capture.localFile !== 'deleted') return 0;
     await files.remove(capture.localPath);
     return capture.sizeBytes;
   }
 
-  /** Another phone may have deleted the backup a moment ago. Offline, the last word stands. */
-  async function recheckBackup({ id }: Capture): Promise<void> {
-    try {
-      await api.getCloudFile(id);
-    } catch (error) {
-      if (!isRemoteError(error)) throw error;
-      if (isRefusal(error, 'not_found')) throw new CoreError('only_copy');
+  async function deleteLocal({ id }: Capture): Promise<void> {
+    const capture = library.get(id);
+    if (!capture || whyNotDeleteLocal(capture) === 'only_copy') throw new CoreError('only_copy');
+    if (capture.state !== 'delivered') {
+      // Another phone may have deleted the backup, or the account, since this one last heard.
+      await api.getCloudFile(id).catch((error: unknown) => {
+        throw isRefusal(error, 'not_found') ? new CoreError('only_copy') : error;
+      });
     }
+    if ((await removeFile(capture)) === 0) throw new CoreError('only_copy');
   }
 
+  async function refile(ids: readonly string[], projectId: string): Promise<RefileResult> {
+    const to = projects.filingFor(projectId);
+    const captures = await mapInBatches(ids, (id) =>
+      library.apply(id, { type: 'refiled', to }, { type: 'project_confirmed' }),
+    );
+    const moved = captures.filter((capture) => capture.projectId === projectId).length;
+    return { moved, refused: ids.length - moved };
+  }
+
+  async function retry(ids: readonly string[]): Promise<void> {
+    await mapInBatches(ids, (id) => library.apply(id, { type: 'retried' }));
+  }
+
+  async function freeUpSpace(): Promise<number> {
+    const sizes = await mapInBatches(library.list().filter(isFreeable), removeFile);
+    return sizes.reduce((sum, size) => sum + size, 0);
+  }
+
+  // Closing the account waits for each change, so none writes over a reopened or erased library.
   return {
     verify: (capture) => verifyFile(files, capture),
-
-    async refile(ids, projectId) {
-      const to = projects.filingFor(projectId);
-      const captures = await mapInBatches(ids, (id) =>
-        library.apply(id, { type: 'refiled', to }, { type: 'project_confirmed' }),
-      );
-      const moved = captures.filter((capture) => capture.projectId === projectId).length;
-      return { moved, refused: ids.length - moved };
-    },
-
-    async retry(ids) {
-      await mapInBatches(ids, (id) => library.apply(id, { type: 'retried' }));
-    },
-
-    async deleteLocal(capture) {
-      if (capture.state !== 'delivered' && !whyNotDeleteLocal(capture))
-        await recheckBackup(capture);
-      await removeFile(capture);
-    },
-
-    async freeUpSpace() {
-      const sizes = await mapInBatches(library.list().filter(isFreeable), removeFile);
-      return sizes.reduce((sum, size) => sum + size, 0);
-    },
+    refile: (ids, projectId) => scope.track(refile(ids, projectId)),
+    retry: (ids) => scope.track(retry(ids)),
+    deleteLocal: (capture) => scope.track(deleteLocal(capture)),
+    freeUpSpace: () => scope.track(freeUpSpace()),
   };
 }

@@ -7,6 +7,7 @@ import type { Clock, Release } from '../ports';
 import { batchesOf, mapInBatches } from '../support/batches';
 import { createLive, type Live } from '../support/live';
 import { decodeStored, encodeStored } from '../support/stored-format';
+import { readRow } from '../support/stored-value';
 import { createTurns } from '../support/turns';
 import { appendRecord, passesMilestone } from './record-file';
 import { createShelves, type ProjectGroup } from './shelves';
@@ -34,6 +35,7 @@ export interface LibraryView {
 /** One account's captures. Nothing shows here before it is stored. */
 export interface Library extends LibraryView {
   load(signal: AbortSignal): Promise<void>;
+  /** After a failure it can be called again with the same capture. */
   add(capture: Capture): Promise<void>;
   /** Enters a capture that its record file already holds. */
   restore(capture: Capture): Promise<void>;
@@ -48,6 +50,7 @@ export function createLibrary({ files, records }: AccountStorage, clock: Clock):
   const watchers = new Map<string, Set<() => void>>();
   const watchersOfAll = new Set<Parameters<LibraryView['watchAll']>[0]>();
   const inTurn = createTurns();
+  const recorded = new WeakSet<Capture>();
   let figures = EMPTY_SUMMARY;
 
   function show(capture: Capture): void {
@@ -72,13 +75,8 @@ export function createLibrary({ files, records }: AccountStorage, clock: Clock):
     transition(capture, { type: 'relaunched' }, clock.now());
 
   /** A row that cannot be read is passed over here, and recovery rebuilds it. */
-  async function readRows(keys: string[]): Promise<(string | null)[]> {
-    try {
-      return await records.getMany(keys);
-    } catch {
-      return keys.length > 1 ? (await mapInBatches(keys, (key) => readRows([key]))).flat() : [];
-    }
-  }
+  const readRows = (keys: string[]): Promise<(string | null)[]> =>
+    records.getMany(keys).catch(() => mapInBatches(keys, (key) => readRow(records, key)));
 
   return {
     summary,
@@ -117,7 +115,8 @@ export function createLibrary({ files, records }: AccountStorage, clock: Clock):
     },
 
     async add(capture) {
-      await appendRecord(files, capture, { capture });
+      if (!recorded.has(capture)) await appendRecord(files, capture, { capture });
+      recorded.add(capture);
       await save(capture);
     },
     restore: (capture) => save(relaunched(capture)),

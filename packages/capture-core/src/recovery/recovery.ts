@@ -20,16 +20,18 @@ import { dayFolders, type Find, surveyFolder } from './survey';
 
 /**
  * Makes the index agree with the files. Each step can be repeated, and a capture's row is always
- * its last write, so a kill at any point only leaves work for the next launch.
+ * its last write, so a kill at any point only leaves work for the next launch. Gives whether it
+ * could deal with every file.
  */
 export async function recoverLibrary(
   parts: AccountParts,
   log: RecoveryLog,
   isOfThisLaunch: (id: string) => boolean,
-): Promise<void> {
+): Promise<boolean> {
   const { clock, files, library, notices, records, scope } = parts;
   const withFile = new Set<string>();
   let rewinding: Promise<void> | undefined;
+  let complete = true;
 
   async function adopt(origin: CaptureOrigin, end: CaptureEnd | undefined): Promise<void> {
     const capture = await seal(parts, origin, end);
@@ -74,28 +76,39 @@ export async function recoverLibrary(
     );
   }
 
-  /** One file that cannot be read must not keep the others from being recovered. */
-  function postpone(error: unknown): void {
-    parts.reportError(error);
-    notices.post({ kind: 'recovery_incomplete' });
-  }
-
-  for (const folder of await dayFolders(files, accountFolder(parts.userId))) {
-    // A library that stopped loading would look as if it had lost its rows.
-    if (scope.signal.aborted) return;
+  async function repairFolder(folder: string): Promise<void> {
     const finds = await surveyFolder(files, folder);
     for (const { name, media } of finds) if (media) withFile.add(name);
     await mapInBatches(finds.filter(needsRepair), (find) => repair(find).catch(postpone));
   }
 
+  async function checkFile({ id, localPath }: Capture): Promise<void> {
+    const found = (await files.stat(localPath)) !== null;
+    await library.apply(id, { type: 'local_file_checked', found });
+  }
+
+  /** A file or folder that cannot be read must not keep the others from being recovered. */
+  function postpone(error: unknown): undefined {
+    complete = false;
+    parts.reportError(error);
+  }
+
+  const folders = await dayFolders(files, accountFolder(parts.userId)).catch(postpone);
+  for (const folder of folders ?? []) {
+    // A library that stopped loading would look as if it had lost its rows.
+    if (scope.signal.aborted) return false;
+    await repairFolder(folder).catch(postpone);
+  }
+
   const doubtful = library
     .list()
     .filter(({ id, localFile }) => localFile === (withFile.has(id) ? 'missing' : 'present'));
-  await mapInBatches(doubtful, async ({ id, localPath }) => {
-    const found = (await files.stat(localPath)) !== null;
-    await library.apply(id, { type: 'local_file_checked', found });
-  });
+  await mapInBatches(doubtful, (capture) => checkFile(capture).catch(postpone));
+
   log.publish();
+  if (complete) notices.dismiss('recovery_incomplete');
+  else notices.post({ kind: 'recovery_incomplete' });
+  return complete;
 }
 
 function typeOf(mimeType: string): CaptureType {

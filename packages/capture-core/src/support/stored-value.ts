@@ -6,7 +6,7 @@ import { createTurns } from './turns';
 
 /** A place for one text. */
 interface Slot {
-  read(): Promise<string | null | undefined>;
+  read(): Promise<string | null>;
   write(text: string): Promise<void>;
 }
 
@@ -15,9 +15,23 @@ export interface StoredValue<T> extends Live<T> {
   update(change: (current: T) => T): Promise<void>;
 }
 
+const UNUSED_KEY = 'unused';
+
+/** A row that cannot be read counts as missing. This rejects only when the whole store is down. */
+export async function readRow(records: RecordStore, key: string): Promise<string | null> {
+  const read = async (name: string): Promise<string | null> =>
+    (await records.getMany([name]))[0] ?? null;
+  try {
+    return await read(key);
+  } catch {
+    await read(UNUSED_KEY);
+    return read(key).catch(() => null);
+  }
+}
+
 export function recordSlot(records: RecordStore, key: string): Slot {
   return {
-    read: async () => (await records.getMany([key]))[0],
+    read: () => readRow(records, key),
     write: (text) => records.set(key, text),
   };
 }

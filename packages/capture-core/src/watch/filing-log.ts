@@ -33,12 +33,16 @@ export function createFilingLog(records: RecordStore, clock: Clock): FilingLog {
     inTurn(async () => (await open()).update(change));
 
   return {
-    note: (userId, filing) =>
-      update((entries) => {
+    note(userId, filing) {
+      const since = clock.now();
+      return update((entries) => {
         const last = entries[entries.length - 1];
-        if (last?.userId === userId && last.filing.projectId === filing.projectId) return entries;
-        return [...entries, { since: clock.now(), userId, filing }].slice(-ENTRIES_KEPT);
-      }),
+        const same = last?.userId === userId && last.filing.projectId === filing.projectId;
+        // An entry from a clock that ran ahead would leave the present to the one before it.
+        if (same && last.since <= since) return entries;
+        return [...entries, { since, userId, filing }].slice(-ENTRIES_KEPT);
+      });
+    },
     async filingAt(at, userId) {
       const entry = (await inTurn(open))
         .getState()

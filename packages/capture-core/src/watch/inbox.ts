@@ -38,12 +38,19 @@ function parseManifest(text: string): Manifest | null {
   }
 }
 
+interface WatchInbox {
+  /** Takes recordings into the library, now and as they arrive. */
+  follow(): Promise<void>;
+  /** Resolves once no recording is on its way from the inbox to the library. */
+  drain(): Promise<void>;
+}
+
 /**
- * Takes the watch's recordings into the library, now and as they arrive. The watch keeps its copy
- * until it is acknowledged, which happens only once the capture is stored with the watch's digest.
+ * The watch keeps its copy until it is acknowledged, which happens only once the capture is stored
+ * with the watch's digest.
  */
-export function followWatchInbox(parts: AccountParts): Promise<void> {
-  const { clock, files, filingLog, library, projects, scope, userId, watchLink } = parts;
+export function createWatchInbox(parts: AccountParts): WatchInbox {
+  const { clock, files, filingLog, frozen, library, projects, scope, userId, watchLink } = parts;
 
   async function takeIn(manifest: Manifest, arrivedPath: string, filing: Filing): Promise<void> {
     const { captureId: id, sha256, durationMs, interruptReason, version, ...fromWatch } = manifest;
@@ -90,13 +97,18 @@ export function followWatchInbox(parts: AccountParts): Promise<void> {
 
   const drain = coalesced(async () => {
     for (const name of await files.list(WATCH_INBOX_FOLDER)) {
-      if (scope.signal.aborted) return;
+      if (scope.signal.aborted || frozen.getState()) return;
       if (name.endsWith(MANIFEST_ENDING))
         await receive(name.slice(0, -MANIFEST_ENDING.length)).catch(parts.reportError);
     }
   });
 
-  scope.own(watchLink.watch(() => scope.run(drain)));
-  scope.own(parts.foreground.subscribe(() => scope.run(drain)));
-  return drain();
+  return {
+    drain,
+    follow() {
+      for (const watch of [watchLink.watch, parts.foreground.subscribe, frozen.subscribe])
+        scope.own(watch(() => scope.run(drain)));
+      return drain();
+    },
+  };
 }
