@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
 import { describe, expect } from 'vitest';
 import { sample } from '../harness/node-ports';
 import { launchCopyOf, test } from './fixtures';
@@ -136,4 +136,36 @@ test('a thumbnail that never comes holds up neither the next one nor a sign-out'
 
   await shows(photo, { hasThumbnail: true });
   await phone.core.signOut();
+});
+
+test('a disk too full to trim a cut recording gives up the reserve', async ({ phone }) => {
+  const { files } = phone.ports;
+  const { truncate } = files;
+  files.truncate = async (...args) =>
+    (await files.stat('reserve')) ? ioError() : truncate(...args);
+  await phone.launch();
+
+  await phone.account.intake.startRecording('audio');
+  await phone.microphone.feed(sample('tone.aac').subarray(0, 9000));
+  files.freeBytes = async () => 0;
+  phone.microphone.interrupt('disk_full');
+
+  await expect.poll(() => phone.account.notices.getState()).not.toEqual([]);
+  expect(phone.account.library.list()).toMatchObject([{ interruptReason: 'disk_full' }]);
+});
+
+test('a file that an upload or Verify finds gone no longer counts as a copy', async ({
+  phone,
+  shows,
+}) => {
+  phone.setOnline(false);
+  const [verified, sent] = [await phone.shoot(), await phone.shoot()];
+  await Promise.all([verified, sent].map((capture) => rm(phone.fileOf(capture))));
+
+  expect(await phone.account.actions.verify(verified)).toBe('missing');
+  await shows(verified, { state: 'failed', localFile: 'missing' });
+
+  phone.setOnline(true);
+  await shows(sent, { lastError: 'file_missing' });
+  expect(phone.account.library.summary.getState().localBytes).toBe(0);
 });

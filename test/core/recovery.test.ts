@@ -10,11 +10,41 @@ import {
 import { expect } from 'vitest';
 import { sample } from '../harness/node-ports';
 import type { HeadlessPhone } from '../harness/phone';
-import { launchCopyOf, sha256Of, test } from './fixtures';
+import { isCreate, launchCopyOf, sha256Of, test } from './fixtures';
 
 async function rowKeyOf(phone: HeadlessPhone, { id }: Capture) {
   return (await phone.ports.records.keys()).find((key) => key.endsWith(id))!;
 }
+
+test('a kill in each resting state leaves the first relaunch to carry on', async ({
+  phone,
+  link,
+  desktop,
+  shows,
+}) => {
+  const delivered = await phone.shoot();
+  await shows(delivered, { state: 'staged' });
+  await desktop.receiveAll();
+  const staged = await phone.shoot();
+  await Promise.all([shows(delivered, { state: 'delivered' }), shows(staged, { state: 'staged' })]);
+  const lift = link.always((exchange) => isCreate(exchange) && { pageStatus: 502 });
+  const failed = await phone.shoot();
+  await shows(failed, { state: 'failed' });
+  phone.setOnline(false);
+  lift();
+  const queued = await phone.shoot();
+  await phone.account.settings.setActiveProject(TEMPORARY_PROJECT_ID);
+  const held = await phone.shoot();
+  await shows(held, { hasThumbnail: true });
+
+  const relaunched = await launchCopyOf(phone);
+  relaunched.setOnline(true);
+
+  await expect
+    .poll(() => [delivered, staged, failed, queued, held].map((one) => relaunched.now(one).state))
+    .toEqual(['delivered', 'staged', 'staged', 'staged', 'held']);
+  expect(await desktop.receiveAll()).toHaveLength(3);
+});
 
 test('a clean launch shows no report', async ({ phone }) => {
   await phone.shoot();

@@ -241,6 +241,7 @@ function fail(capture: Capture, error: CaptureError, now: number): Capture {
     failureStreak: capture.failureStreak + 1,
     integrityFailures: capture.integrityFailures + Number(error === 'integrity'),
     uploadedBytes: error === 'integrity' ? 0 : capture.uploadedBytes,
+    ...(error === 'file_missing' && capture.localFile === 'present' && { localFile: 'missing' }),
     relayKey: null,
     expiresAt: null,
   };

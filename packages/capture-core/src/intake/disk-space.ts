@@ -67,6 +67,8 @@ export function createDiskSpace(files: FileStore): DiskSpace {
       files: {
         ...storage.files,
         appendText: (path, text) => withReserve(() => storage.files.appendText(path, text)),
+        // On iOS even shortening a file takes room.
+        truncate: (path, size) => withReserve(() => storage.files.truncate(path, size)),
       },
       records: {
         ...storage.records,

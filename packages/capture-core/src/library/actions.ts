@@ -37,6 +37,13 @@ export function createLibraryActions({
   projects,
   scope,
 }: AccountParts): LibraryActions {
+  async function verify(capture: Capture): Promise<Verdict> {
+    const verdict = await verifyFile(files, capture);
+    const found = verdict !== 'missing';
+    scope.run(() => library.apply(capture.id, { type: 'local_file_checked', found }));
+    return verdict;
+  }
+
   /** Gives the bytes freed, which are none when the file has to stay. */
   async function removeFile({ id }: Capture): Promise<number> {
     // The row goes first: a file left by a kill is cleared at launch, while the other order
@@ -79,7 +86,7 @@ export function createLibraryActions({
 
   // Closing the account waits for each change, so none writes over a reopened or erased library.
   return {
-    verify: (capture) => verifyFile(files, capture),
+    verify,
     refile: (ids, projectId) => scope.track(refile(ids, projectId)),
     retry: (ids) => scope.track(retry(ids)),
     deleteLocal: (capture) => scope.track(deleteLocal(capture)),
