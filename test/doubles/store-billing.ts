@@ -9,7 +9,9 @@ export const PURCHASE: StorePurchase = { id: 'first', store: 'apple', receipt: '
 export function createBillingWorld() {
   const calls: string[] = [];
   const listeners = new Set<() => void>();
-  const user = { id: 'user-1', subscriptionActive: false } as User;
+  const user = createLive({ id: 'user-1', subscriptionActive: false } as User);
+  const setSubscribed = (subscriptionActive: boolean) =>
+    user.set({ ...user.getState(), subscriptionActive });
   const script = {
     outcome: { status: 'purchased', purchase: PURCHASE } as PurchaseOutcome | Error,
     server: 'accepts' as 'accepts' | 'refuses' | 'unreachable',
@@ -39,13 +41,13 @@ export function createBillingWorld() {
   };
 
   const profile = {
-    getState: () => user,
+    ...user,
     async verifyPurchase({ receipt }: StoreReceipt) {
       calls.push(`verify ${receipt}`);
       if (script.server === 'unreachable') throw new TransportError('unreachable');
       if (script.server === 'refuses')
         throw new ApiError({ error: 'invalid_receipt', message: 'Refused.' });
-      user.subscriptionActive = true;
+      setSubscribed(true);
     },
   };
 
@@ -54,6 +56,7 @@ export function createBillingWorld() {
     script,
     billing,
     profile,
+    setSubscribed,
     connection: createLive({ online: true, wifi: true }),
     foreground: createLive(true),
     /** A renewal or a late approval. */

@@ -1,4 +1,4 @@
-import type { Core } from '@sitecairn/capture-core';
+import type { Account, Core } from '@sitecairn/capture-core';
 import { colors } from '@sitecairn/design-tokens';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
@@ -35,13 +35,17 @@ export function App({ core, services }: { core: Core; services: Services }): Rea
 function SessionScreens({ shell }: { shell: Shell }): ReactNode {
   const { core } = shell;
   const session = useStore(core.session);
+  const [lastNotices, setLastNotices] = useState<Account['notices']>();
+  if (session.status === 'signed_in' && session.account.notices !== lastNotices)
+    setLastNotices(session.account.notices);
+
   switch (session.status) {
     case 'starting':
       return <LaunchScreen />;
     case 'unavailable':
       return <UnavailableScreen onRetry={core.start} />;
     case 'signed_out':
-      return <SignInScreen core={core} session={session} />;
+      return <SignInScreen core={core} session={session} unread={lastNotices?.getState() ?? []} />;
     case 'signed_in':
       return <SignedInApp shell={shell} account={session.account} />;
   }

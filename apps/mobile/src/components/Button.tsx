@@ -3,7 +3,7 @@ import { Children, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
-import { Text } from './Text';
+import { MAX_TEXT_SCALE, Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const KINDS = {
@@ -22,6 +22,8 @@ interface ButtonProps extends Omit<TouchableProps, 'onPress'> {
   kind?: keyof typeof KINDS;
   icon?: IconName;
   busy?: boolean;
+  /** For a button whose height cannot grow with the text size. */
+  maxTextScale?: number;
 }
 
 export function Button({
@@ -30,6 +32,7 @@ export function Button({
   kind = 'primary',
   icon,
   busy,
+  maxTextScale = MAX_TEXT_SCALE,
   disabled,
   style,
   ...props
@@ -55,7 +58,13 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={18} color={text} />
       )}
-      <Text variant="row" color={text} centered style={layout.shrink}>
+      <Text
+        variant="row"
+        color={text}
+        centered
+        maxFontSizeMultiplier={maxTextScale}
+        style={layout.shrink}
+      >
         {label}
       </Text>
     </Touchable>

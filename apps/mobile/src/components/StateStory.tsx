@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useApp } from '../hooks/useApp';
+import { joinSentences } from '../i18n/format';
 import { percentOf, ProgressBar } from './ProgressBar';
 
 interface StateStory {
@@ -37,6 +38,21 @@ export function useStateStory(capture: Capture): StateStory {
       size: format.bytes(sizeBytes),
     });
 
+  const computer = (): string =>
+    onlineAt
+      ? t('states.computerSeen', { when: format.when(onlineAt) })
+      : t('states.computerUnseen');
+
+  function afterFailure(): string | null {
+    if (nextAttemptAt)
+      return obstacle
+        ? t(`states.queued.${obstacle}`)
+        : t('states.nextTry', { when: format.when(nextAttemptAt, 'second') });
+    return capture.lastError === 'expired' && capture.localFile === 'present'
+      ? joinSentences(t('states.stillHere'), computer())
+      : null;
+  }
+
   switch (capture.state) {
     case 'held':
       return tell(t('states.held'), t('states.heldOutlook'));
@@ -45,16 +61,21 @@ export function useStateStory(capture: Capture): StateStory {
       return tell(t(`states.queued.${cause}`), uploadedBytes > 0 ? progress() : null);
     }
     case 'uploading':
-      return tell(progress(), null);
+      return tell(uploadedBytes < sizeBytes ? progress() : t('states.checking'), null);
     case 'staged': {
-      const urgent = expiresSoon(capture, core.clock.now());
-      const computer = onlineAt
-        ? t('states.computerSeen', { when: format.when(onlineAt) })
-        : t('states.computerUnseen');
+      const now = core.clock.now();
+      const urgent = expiresSoon(capture, now);
+      // A phone with no signal cannot know whether the computer collected it in time.
+      if (expiresAt && Date.parse(expiresAt) <= now)
+        return tell(
+          t('states.overdue', { date: format.date(expiresAt) }),
+          t('states.overdueOutlook'),
+          urgent,
+        );
       const expiry =
         expiresAt &&
         t(urgent ? 'states.expiresSoon' : 'states.expires', { date: format.date(expiresAt) });
-      return tell(t('states.staged'), [expiry, computer].filter(Boolean).join(' '), urgent);
+      return tell(t('states.staged'), joinSentences(expiry, computer()), urgent);
     }
     case 'delivered':
       return tell(
@@ -62,10 +83,7 @@ export function useStateStory(capture: Capture): StateStory {
         deliveredAt && t('states.received', { when: format.when(deliveredAt) }),
       );
     case 'failed':
-      return tell(
-        t(`states.failure.${capture.lastError ?? 'server'}`),
-        nextAttemptAt && t('states.nextTry', { when: format.when(nextAttemptAt, 'second') }),
-      );
+      return tell(t(`states.failure.${capture.lastError ?? 'server'}`), afterFailure());
   }
 }
 

@@ -1,6 +1,6 @@
 import { colors, typography } from '@sitecairn/design-tokens';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -9,6 +9,7 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
+export const MAX_TEXT_SCALE = 2;
 /** The most that text may grow inside a control of fixed size. */
 export const FIXED_CONTROL_SCALE = 1.2;
 
@@ -22,17 +23,25 @@ export function Text({
 }: Props): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       {...props}
       style={[
-        typography[variant],
-        {
-          color: color ?? (muted ? colors.secondary : colors.ink),
-          // Stated, so that an Arabic name lines up with the rows around it.
-          textAlign: centered ? 'center' : 'left',
-        },
+        variants[variant],
+        muted ? styles.muted : styles.ink,
+        centered ? styles.centered : styles.left,
+        color !== undefined && { color },
         style,
       ]}
     />
   );
 }
+
+const variants = StyleSheet.create(typography);
+
+const styles = StyleSheet.create({
+  ink: { color: colors.ink },
+  muted: { color: colors.secondary },
+  // Stated, so that an Arabic name lines up with the rows around it.
+  left: { textAlign: 'left' },
+  centered: { textAlign: 'center' },
+});

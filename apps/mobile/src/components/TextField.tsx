@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
+import { MAX_TEXT_SCALE } from './Text';
 
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -20,7 +21,7 @@ export function TextField({ label, icon, invalid, ...input }: Props): ReactNode 
         aria-label={label}
         placeholderTextColor={colors.secondary}
         keyboardAppearance="light"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={[layout.fill, styles.input]}

@@ -9,12 +9,14 @@ export interface Format {
   bytes(count: number): string;
   /** `2:05`, or `1:02:05` from an hour on. */
   duration(ms: number): string;
-  /** A capture's time of day, as the clock read where it was made. */
+  /** A capture's time of day, as the clock read where it was made. It names its zone if the phone has left it. */
   siteTime(capturedAt: string): string;
   /** The same in full, with its date, seconds and UTC offset. */
   siteMoment(capturedAt: string): string;
   /** `Today`, `Yesterday` or the date. */
   day(day: string): string;
+  /** The UTC offset where the phone is now, such as `+10:00`. */
+  offset(): string;
   /** An instant's date where the phone is now. */
   date(instant: string): string;
   /** An instant where the phone is now, worded to fit inside a sentence. */
@@ -28,6 +30,7 @@ export function createFormat(
 ): Format {
   const hours = uses24HourClock ? 'clock24' : 'clock12';
   const here = (at: string | number): Moment => moment(at).utcOffset(clock.utcOffsetMinutes());
+  const offsetHere = (): string => here(clock.now()).format('Z');
   const daysAgo = (day: string): number =>
     moment.utc(here(clock.now()).format(ISO_DAY)).diff(moment.utc(day), 'days');
 
@@ -44,7 +47,14 @@ export function createFormat(
       const rest = moment.utc(ms);
       return wholeHours > 0 ? `${wholeHours}:${rest.format('mm:ss')}` : rest.format('m:ss');
     },
-    siteTime: (capturedAt) => moment.parseZone(capturedAt).format(t(`formats.${hours}.minute`)),
+    siteTime(capturedAt) {
+      // The text starts with the site's own clock. Moment's parser is too slow for a flung list.
+      const time = moment
+        .utc(Date.parse(`${capturedAt.slice(0, 16)}Z`))
+        .format(t(`formats.${hours}.minute`));
+      const offset = capturedAt.endsWith('Z') ? '+00:00' : capturedAt.slice(-6);
+      return offset === offsetHere() ? time : t('formats.timeInZone', { time, offset });
+    },
     siteMoment(capturedAt) {
       const at = moment.parseZone(capturedAt);
       return t('formats.siteMoment', {
@@ -58,6 +68,7 @@ export function createFormat(
       if (ago === 0) return t('formats.today');
       return ago === 1 ? t('formats.yesterday') : moment.utc(day).format(t('formats.weekday'));
     },
+    offset: offsetHere,
     date: (instant) => here(instant).format(t('formats.date')),
     when(instant, precision = 'minute') {
       const at = here(instant);
@@ -67,6 +78,11 @@ export function createFormat(
         : t('formats.dateAt', { date: at.format(t('formats.date')), time });
     },
   };
+}
+
+/** Joins sentences into a paragraph, leaving out those that do not apply. */
+export function joinSentences(...sentences: (string | false | null)[]): string {
+  return sentences.filter(Boolean).join(' ');
 }
 
 /** Joins short facts into one line, leaving out those that do not apply. */

@@ -33,7 +33,12 @@ export const RootStack = memo(function RootStack() {
       <Stack.Screen
         name="ProjectPicker"
         component={ProjectPickerScreen}
-        options={{ presentation: 'transparentModal', cardOverlayEnabled: false }}
+        // The sheet has a drag of its own.
+        options={{
+          presentation: 'transparentModal',
+          cardOverlayEnabled: false,
+          gestureEnabled: false,
+        }}
       />
       <Stack.Screen name="CaptureDetail" component={CaptureDetailScreen} />
       <Stack.Screen

@@ -7,6 +7,7 @@ import { ConfirmDialog } from '../components/Dialog';
 import { layout } from '../components/layout';
 import { Toast } from '../components/Toast';
 import { useApp } from '../hooks/useApp';
+import { useLocalHour } from '../hooks/useLocalHour';
 import { useIsFilming } from '../hooks/useRecording';
 import { RecoveryReport } from '../screens/recovery/RecoveryReport';
 import { AppContext, createAppParts, type Shell } from '../stores/app-parts';
@@ -14,6 +15,8 @@ import { RootStack } from './RootStack';
 
 export function SignedInApp({ shell, account }: { shell: Shell; account: Account }): ReactNode {
   const parts = useMemo(() => createAppParts(shell, account), [shell, account]);
+  const localHour = useLocalHour(shell.core);
+  const current = useMemo(() => ({ ...parts, localHour }), [parts, localHour]);
 
   useEffect(() => {
     const { core, purchases, queries, toasts } = parts;
@@ -32,7 +35,7 @@ export function SignedInApp({ shell, account }: { shell: Shell; account: Account
   }, [parts]);
 
   return (
-    <AppContext value={parts}>
+    <AppContext value={current}>
       <Layers />
     </AppContext>
   );

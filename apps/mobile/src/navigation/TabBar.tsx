@@ -11,6 +11,7 @@ import { Touchable } from '../components/Touchable';
 import { useApp } from '../hooks/useApp';
 import { useIsFilming } from '../hooks/useRecording';
 import type { TabRoutes } from './routes';
+import { useTransfersMark } from './useTransfersMark';
 
 type TabName = keyof TabRoutes;
 
@@ -20,7 +21,6 @@ const TABS: { name: TabName; icon: IconName }[] = [
   { name: 'Transfers', icon: 'transfers' },
   { name: 'Settings', icon: 'settings' },
 ];
-const MAX_COUNT = 99;
 const DAYLIGHT = { idle: colors.secondary, ...tones.primary };
 const DARK = { idle: cameraColors.secondary, text: cameraColors.accent, fill: cameraColors.line };
 
@@ -62,11 +62,7 @@ export function TabBar({ current, onOpen }: Props): ReactNode {
 
 function Tab({ name, icon, current, onOpen }: Props & (typeof TABS)[number]): ReactNode {
   const { t } = useTranslation();
-  const { summary } = useApp().account.library;
-  const count = useStore(summary, ({ byState }) =>
-    name === 'Transfers' ? byState.queued + byState.uploading + byState.failed : 0,
-  );
-  const anyFailed = useStore(summary, ({ byState }) => byState.failed > 0);
+  const mark = useTransfersMark(name === 'Transfers');
   const selected = name === current;
   const palette = current === 'Capture' ? DARK : DAYLIGHT;
   const color = selected ? palette.text : palette.idle;
@@ -75,7 +71,7 @@ function Tab({ name, icon, current, onOpen }: Props & (typeof TABS)[number]): Re
     <Touchable
       role="tab"
       aria-selected={selected}
-      aria-label={count > 0 ? t('tabs.unsent', { count }) : t(`tabs.${name}`)}
+      aria-label={mark?.spoken ?? t(`tabs.${name}`)}
       onPress={() => onOpen(name)}
       style={[layout.centered, styles.tab, selected && { backgroundColor: palette.fill }]}
     >
@@ -89,10 +85,10 @@ function Tab({ name, icon, current, onOpen }: Props & (typeof TABS)[number]): Re
       >
         {t(`tabs.${name}`)}
       </Text>
-      {count > 0 && (
-        <View style={[styles.count, anyFailed && styles.failed]}>
+      {mark && (
+        <View style={[styles.count, { backgroundColor: mark.color }]}>
           <Text variant="label" centered color={colors.onPrimary} allowFontScaling={false}>
-            {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+            {mark.text}
           </Text>
         </View>
       )}
@@ -105,12 +101,11 @@ const styles = StyleSheet.create({
   count: {
     position: 'absolute',
     top: 1,
-    left: '56%',
+    left: '52%',
     minWidth: 18,
     paddingHorizontal: spacing.tight,
     paddingVertical: 1,
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
-  failed: { backgroundColor: colors.danger },
 });

@@ -29,6 +29,8 @@ export interface AppParts extends Shell {
   dialogs: DialogStore;
   selection: SelectionStore;
   purchases: PurchaseStore;
+  /** Its change redraws every screen, so that no "Today" or expiry warning goes stale. */
+  localHour: string;
 }
 
 export const AppContext = createContext<AppParts | null>(null);
@@ -47,7 +49,7 @@ export function createShell(core: Core, services: Services): Shell {
   };
 }
 
-export function createAppParts(shell: Shell, account: Account): AppParts {
+export function createAppParts(shell: Shell, account: Account): Omit<AppParts, 'localHour'> {
   return {
     ...shell,
     account,

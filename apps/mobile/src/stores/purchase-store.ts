@@ -37,7 +37,7 @@ const BEST_FIRST = ['subscribed', 'unverified', 'rejected'] as const;
 
 export function createPurchaseStore(
   billing: Billing,
-  profile: Pick<Account['profile'], 'getState' | 'verifyPurchase'>,
+  profile: Pick<Account['profile'], 'getState' | 'subscribe' | 'verifyPurchase'>,
   { connection, foreground }: Pick<Core, 'connection' | 'foreground'>,
 ): PurchaseStore {
   const { setState, ...state } = createStore<PurchaseState>(() => ({
@@ -92,6 +92,11 @@ export function createPurchaseStore(
     turn = turn.then(sendCurrent).catch(() => void (serverIsBehind = true));
   }
 
+  function resend(): void {
+    serverIsBehind = true;
+    catchUp();
+  }
+
   return {
     ...state,
     buy: () =>
@@ -111,11 +116,14 @@ export function createPurchaseStore(
     follow() {
       const releases = [
         connection.subscribe(catchUp),
-        foreground.subscribe(catchUp),
-        billing.watch(() => {
-          serverIsBehind = true;
-          catchUp();
+        // The server hears of an Apple renewal only from a phone, and the store may not report it.
+        foreground.subscribe((onScreen) =>
+          onScreen && !profile.getState().subscriptionActive ? resend() : catchUp(),
+        ),
+        profile.subscribe((user, before) => {
+          if (before.subscriptionActive && !user.subscriptionActive) resend();
         }),
+        billing.watch(resend),
       ];
       catchUp();
       return () => releases.forEach((release) => release());

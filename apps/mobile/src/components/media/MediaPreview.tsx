@@ -64,6 +64,7 @@ export function MediaPreview({ record, uri, onRetry }: Props): ReactNode {
       <Image
         source={{ uri }}
         accessibilityLabel={t('common.type.photo')}
+        contentFit="contain"
         cachePolicy="memory"
         onError={() => setFailed(true)}
         style={styles.photo}
@@ -77,7 +78,8 @@ export function MediaPreview({ record, uri, onRetry }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radii.card, backgroundColor: cameraColors.panel, overflow: 'hidden' },
-  photo: { width: '100%', aspectRatio: 4 / 3 },
+  // Square, so that an upright and a wide photo each show whole.
+  photo: { width: '100%', aspectRatio: 1 },
   hint: {
     position: 'absolute',
     right: spacing.wideGap,

@@ -3,6 +3,7 @@ import { cameraColors, spacing } from '@sitecairn/design-tokens';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useApp } from '../../hooks/useApp';
 import type { PlayerHandle, PlayerProps } from '../../services';
 import { IconButton } from '../Button';
@@ -18,7 +19,10 @@ interface Props extends Pick<PlayerProps, 'uri' | 'type' | 'mimeType' | 'onError
 
 export function Playback({ recordedMs, ...media }: Props): ReactNode {
   const { t } = useTranslation();
-  const { Player } = useApp().services;
+  const { account, services } = useApp();
+  const { Player } = services;
+  // The speaker's sound would become part of the evidence.
+  const recording = useStore(account.intake, (status) => status.recording !== null);
   const player = useRef<PlayerHandle>(null);
   const [playing, setPlaying] = useState(false);
   const [positionMs, setPositionMs] = useState(0);
@@ -56,12 +60,18 @@ export function Playback({ recordedMs, ...media }: Props): ReactNode {
           icon={playing ? 'pause' : 'play'}
           color={cameraColors.panel}
           onPress={() => setPlaying(!playing)}
-          style={styles.play}
+          disabled={recording}
+          style={[styles.play, recording && styles.disabled]}
         />
         <Time ms={positionMs} />
         <SeekBar positionMs={positionMs} durationMs={durationMs} onSeek={seek} />
         {durationMs > 0 && <Time ms={durationMs} />}
       </View>
+      {recording && (
+        <Text variant="caption" color={cameraColors.secondary} style={styles.note}>
+          {t('media.whileRecording')}
+        </Text>
+      )}
     </>
   );
 }
@@ -78,5 +88,7 @@ const styles = StyleSheet.create({
   video: { aspectRatio: 4 / 3, backgroundColor: cameraColors.ground, overflow: 'hidden' },
   audio: { paddingTop: 28, paddingBottom: spacing.gap },
   controls: { padding: spacing.wideGap, paddingRight: spacing.card },
+  disabled: { opacity: 0.35 },
+  note: { paddingHorizontal: spacing.card, paddingBottom: spacing.wideGap },
   play: { backgroundColor: cameraColors.text },
 });

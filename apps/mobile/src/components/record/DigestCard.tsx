@@ -40,6 +40,9 @@ export function DigestCard({ sha256, action, children }: Props): ReactNode {
             {sha256}
           </Text>
         </View>
+        <Text variant="caption" muted>
+          {t('detail.digestMeaning')}
+        </Text>
         {children}
         <ButtonRow>
           <Button

@@ -11,9 +11,12 @@ afterEach(() => vi.unstubAllGlobals());
 
 test('a capture keeps the time of the place where it was made', () => {
   const capturedAt = '2027-03-14T21:05:09-03:30';
-  expect(format.siteTime(capturedAt)).toBe('21:05');
+  expect(format.siteTime(capturedAt)).toBe('21:05 (UTC-03:30)');
+  expect(format.siteTime('2027-06-14T21:05:09+10:00')).toBe('21:05');
   expect(plain(format.siteMoment(capturedAt))).toBe('14 Mar 2027, 21:05:09 (UTC-03:30)');
-  expect(plain(createFormat(createI18n([]).t, sydney, false).siteTime(capturedAt))).toBe('9:05 PM');
+  expect(plain(createFormat(createI18n([]).t, sydney, false).siteTime(capturedAt))).toBe(
+    '9:05 PM (UTC-03:30)',
+  );
 });
 
 test('today is the day where the phone is', () => {

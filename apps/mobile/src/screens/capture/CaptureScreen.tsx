@@ -38,14 +38,15 @@ export function CaptureScreen({ inSight }: { inSight: boolean }): ReactNode {
   const filming = recordingType === 'video';
   const access = useCaptureAccess(mode, inSight && onScreen);
   const usesCamera = mode !== 'audio' && access.hasCamera;
+  const cameraInUse = filming || presses > answered;
   const camera = useCamera({
     mode: mode === 'photo' ? 'photo' : 'video',
     active: usesCamera && access.mayCapture && inSight,
     withSound: access.hasMicrophone,
-    inUse: filming || presses > answered,
+    inUse: cameraInUse,
     onScreen,
   });
-  useBackButton(filming);
+  useBackButton(cameraInUse);
 
   function release(): Promise<unknown> {
     if (mode === 'photo') {

@@ -7,6 +7,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useApp } from '../../hooks/useApp';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useFreeUpSpace } from '../../hooks/useFreeUpSpace';
 import { useIsFilming } from '../../hooks/useRecording';
 import { useShown } from '../../hooks/useShown';
 import type { PermissionName } from '../../services';
@@ -23,7 +24,7 @@ interface Props {
 /** What stands in the way of a capture, or takes something from it. */
 export function CaptureWarnings({ mode, denied: allDenied, onRestartCamera }: Props): ReactNode {
   const { t } = useTranslation();
-  const { core, format, services } = useApp();
+  const { core, services } = useApp();
   const attempt = useAttempt();
   const filming = useIsFilming();
   const { level, freeBytes } = useShown(core.space, (space) => space);
@@ -56,12 +57,10 @@ export function CaptureWarnings({ mode, denied: allDenied, onRestartCamera }: Pr
         </Banner>
       )}
       {shortOfSpace && (
-        <Banner
-          tone={level === 'full' ? 'danger' : 'warning'}
-          icon="storage"
-          onDismiss={level === 'low' ? () => acceptLowSpace(true) : undefined}
-          title={t(`capture.space.${level}`)}
-          body={t('capture.space.advice', { free: format.bytes(freeBytes ?? 0) })}
+        <SpaceWarning
+          level={level}
+          freeBytes={freeBytes ?? 0}
+          onAccept={() => acceptLowSpace(true)}
         />
       )}
       {firstDenied && !filming && (
@@ -81,6 +80,40 @@ export function CaptureWarnings({ mode, denied: allDenied, onRestartCamera }: Pr
         </Banner>
       )}
     </View>
+  );
+}
+
+interface SpaceProps {
+  level: 'low' | 'full';
+  freeBytes: number;
+  onAccept(): void;
+}
+
+function SpaceWarning({ level, freeBytes, onAccept }: SpaceProps): ReactNode {
+  const { t } = useTranslation();
+  const { format } = useApp();
+  const { count, size, busy, ask } = useFreeUpSpace();
+  // The question would cover the stop button.
+  const filming = useIsFilming();
+  return (
+    <Banner
+      tone={level === 'full' ? 'danger' : 'warning'}
+      icon="storage"
+      onDismiss={level === 'low' ? onAccept : undefined}
+      title={t(`capture.space.${level}`)}
+      body={t(count > 0 ? 'capture.space.left' : 'capture.space.nothingToFree', {
+        free: format.bytes(freeBytes),
+      })}
+    >
+      {count > 0 && !filming && (
+        <Button
+          kind="raised"
+          label={t('capture.space.freeUp', { size })}
+          busy={busy}
+          onPress={ask}
+        />
+      )}
+    </Banner>
   );
 }
 

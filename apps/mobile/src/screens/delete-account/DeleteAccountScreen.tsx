@@ -1,6 +1,6 @@
 import type { Capture } from '@sitecairn/capture-core';
 import { captureStateSchema } from '@sitecairn/contracts';
-import { sizes } from '@sitecairn/design-tokens';
+import { sizes, spacing } from '@sitecairn/design-tokens';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { SectionTitle } from '../../components/Card';
-import { EmptyState, Loading } from '../../components/EmptyState';
+import { Loading } from '../../components/EmptyState';
 import { Footer } from '../../components/Footer';
 import { GroupedList } from '../../components/GroupedList';
 import { layout } from '../../components/layout';
@@ -78,17 +78,16 @@ export function DeleteAccountScreen(): ReactNode {
 
   const header = (
     <View style={layout.listHeader}>
-      <EmptyState
-        icon="delete"
+      <Banner
         tone="danger"
+        icon="delete"
         title={t('deleteAccount.effect.title')}
         body={t('deleteAccount.effect.body')}
       />
-      <SubscriptionNote />
       {!loaded && <Loading label={t('library.loading')} />}
       {unshared.length > 0 && (
         <Banner
-          tone="danger"
+          tone="warning"
           title={t('deleteAccount.undelivered', { count: undelivered.length })}
           body={t('deleteAccount.shareOrDiscard')}
         />
@@ -103,6 +102,11 @@ export function DeleteAccountScreen(): ReactNode {
         renderHeading={renderHeading}
         renderRow={renderRow}
         ListHeaderComponent={header}
+        ListFooterComponent={
+          <View style={styles.note}>
+            <SubscriptionNote />
+          </View>
+        }
       />
       <Footer>
         {unshared.length > 0 && (
@@ -149,5 +153,6 @@ function SubscriptionNote(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  note: { paddingTop: spacing.wideGap },
   discard: { minHeight: sizes.touch },
 });

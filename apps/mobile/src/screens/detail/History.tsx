@@ -44,12 +44,16 @@ export const History = memo(function History({ entries }: { entries: HistoryEntr
           );
         })}
       </Card>
+      <Text variant="caption" muted style={styles.zone}>
+        {t('detail.historyZone', { offset: format.offset() })}
+      </Text>
     </Section>
   );
 });
 
 const styles = StyleSheet.create({
   card: { gap: 0 },
+  zone: { paddingHorizontal: spacing.tight },
   entry: { flexDirection: 'row', gap: spacing.wideGap },
   rail: { alignItems: 'center', gap: spacing.tight, paddingTop: 5 },
   dot: {

@@ -37,11 +37,7 @@ export function Verify({ capture }: { capture: Capture }): ReactNode {
           body={t(`detail.verdict.${verdict}.body`)}
         />
       )}
-      {deleted && (
-        <Text variant="caption" muted centered>
-          {t('detail.cannotVerify')}
-        </Text>
-      )}
+      {deleted && <Text variant="caption">{t('detail.cannotVerify')}</Text>}
     </DigestCard>
   );
 }

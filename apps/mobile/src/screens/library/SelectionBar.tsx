@@ -27,6 +27,7 @@ export function SelectionBar(): ReactNode {
       <Button
         icon="refile"
         label={t('common.refile')}
+        maxTextScale={FIXED_CONTROL_SCALE}
         disabled={count === 0}
         onPress={() => navigation.navigate('ProjectPicker', { refile: [...(selected ?? [])] })}
         style={styles.refile}

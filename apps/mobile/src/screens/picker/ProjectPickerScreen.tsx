@@ -4,20 +4,19 @@ import { useMutation } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { TextField } from '../../components/TextField';
 import { useApp } from '../../hooks/useApp';
+import { joinSentences } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { ProjectList } from './ProjectList';
 import { Sheet } from './Sheet';
 
 function refileSentence(t: TFunction, { moved, refused }: RefileResult): string {
-  return [
+  return joinSentences(
     moved > 0 && t('picker.moved', { count: moved }),
     refused > 0 && t('picker.refused', { count: refused }),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  );
 }
 
 export function ProjectPickerScreen({
@@ -46,6 +45,8 @@ export function ProjectPickerScreen({
       selection.end();
       toasts.show(refileSentence(t, result), result.refused > 0 ? 'problem' : 'done');
     },
+    // The keyboard would hide the toast of a failure.
+    onMutate: () => Keyboard.dismiss(),
     onSuccess: close,
   });
 

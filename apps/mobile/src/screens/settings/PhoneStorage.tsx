@@ -1,41 +1,23 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard, Section } from '../../components/Card';
 import { ActionRow, InfoRow } from '../../components/Row';
 import { useApp } from '../../hooks/useApp';
+import { useFreeUpSpace } from '../../hooks/useFreeUpSpace';
 import { useShown } from '../../hooks/useShown';
 import { joinFacts } from '../../i18n/format';
 
 export function PhoneStorage(): ReactNode {
   const { t } = useTranslation();
-  const { account, core, dialogs, format, toasts } = useApp();
+  const { account, core, format } = useApp();
   const { summary } = account.library;
   const used = useShown(summary, ({ loaded, localBytes }) =>
     loaded ? format.bytes(localBytes) : null,
   );
-  const size = useShown(summary, ({ freeableBytes }) => format.bytes(freeableBytes));
-  const count = useShown(summary, ({ freeableCount }) => freeableCount);
+  const { count, size, busy, ask } = useFreeUpSpace();
   const free = useShown(core.space, ({ freeBytes }) =>
     freeBytes === null ? null : format.bytes(freeBytes),
   );
-  const freeUp = useMutation({
-    mutationFn: () => account.actions.freeUpSpace(),
-    onSuccess: (bytes) => toasts.show(t('settings.freeUp.done', { size: format.bytes(bytes) })),
-  });
-
-  function ask(): void {
-    dialogs.confirm(
-      {
-        icon: 'freeUp',
-        title: t('settings.freeUp.question', { size }),
-        body: t('settings.freeUp.effect', { count }),
-        action: t('common.delete'),
-        destructive: true,
-      },
-      freeUp.mutate,
-    );
-  }
 
   return (
     <Section title={t('settings.phone')}>
@@ -60,7 +42,7 @@ export function PhoneStorage(): ReactNode {
             count > 0 ? t('settings.freeUp.caption', { count, size }) : t('settings.freeUp.nothing')
           }
           disabled={count === 0}
-          busy={freeUp.isPending}
+          busy={busy}
           onPress={ask}
         />
       </RowCard>

@@ -10,6 +10,7 @@ import { useApp } from '../../hooks/useApp';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useCloudAccess } from '../../hooks/useCloudAccess';
 import { usePlanSentence } from '../../hooks/usePlanSentence';
+import { joinFacts } from '../../i18n/format';
 import { PhoneStorage } from './PhoneStorage';
 import { SignOutRow } from './SignOutRow';
 
@@ -92,7 +93,8 @@ function CloudSection(): ReactNode {
   const attempt = useAttempt();
   const { account, format } = useApp();
   const { library, profile, settings } = account;
-  const { subscriptionActive, storageUsedBytes } = useStore(profile);
+  const { subscriptionActive, storageUsedBytes, assistantConsent, calendarConsent } =
+    useStore(profile);
   const on = useStore(settings, (values) => values.cloudBackup);
   const full = useStore(library.summary, ({ byBackupState }) => byBackupState.storage_full > 0);
   const access = useCloudAccess();
@@ -126,7 +128,14 @@ function CloudSection(): ReactNode {
         <LinkRow
           icon="assistant"
           title={t('consent.title')}
-          caption={t('settings.consent')}
+          caption={
+            subscriptionActive
+              ? joinFacts(
+                  t(`settings.assistant.${assistantConsent ? 'on' : 'off'}`),
+                  t(`settings.calendar.${calendarConsent ? 'on' : 'off'}`),
+                )
+              : t('settings.backup.locked')
+          }
           onPress={() => navigation.navigate('Consent')}
         />
       </RowCard>

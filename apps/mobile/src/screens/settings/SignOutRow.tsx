@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../components/Row';
 import { useApp } from '../../hooks/useApp';
+import { joinSentences } from '../../i18n/format';
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
@@ -12,13 +13,11 @@ export function SignOutRow(): ReactNode {
   function ask(): void {
     const { total, byState } = account.library.summary.getState();
     const undelivered = total - byState.delivered;
-    const body = [
+    const body = joinSentences(
       undelivered > 0 && t('settings.signOut.undelivered', { count: undelivered }),
       account.intake.getState().recording && t('settings.signOut.recording'),
       t('settings.signOut.effect'),
-    ]
-      .filter(Boolean)
-      .join(' ');
+    );
     dialogs.confirm(
       {
         icon: 'signOut',

@@ -8,6 +8,7 @@ import { Banner } from '../../components/Banner';
 import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { useBackButton } from '../../hooks/useBackButton';
 import { failureSentence } from '../../i18n/failure';
 import { SHOWS_OWN_FAILURE } from '../../stores/query-client';
 import { CodeInput } from './CodeInput';
@@ -36,6 +37,7 @@ export function CodeStep({ core, email, onChangeAddress }: Props): ReactNode {
     onSuccess: () => setCode(''),
     meta: SHOWS_OWN_FAILURE,
   });
+  useBackButton(true, onChangeAddress);
   const failure = signIn.error ?? resend.error;
   const complete = code.length === SIGN_IN_CODE_LENGTH;
 

@@ -1,4 +1,4 @@
-import type { Core, Session } from '@sitecairn/capture-core';
+import type { Core, Notice, Session } from '@sitecairn/capture-core';
 import { spacing } from '@sitecairn/design-tokens';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { Mark } from '../../components/Mark';
 import { CenteredPage } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
+import { joinSentences } from '../../i18n/format';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { Promises } from './Promises';
@@ -15,14 +16,19 @@ import { Promises } from './Promises';
 interface Props {
   core: Core;
   session: Extract<Session, { status: 'signed_out' }>;
+  /** The notices of the account that was just closed. */
+  unread: Notice[];
 }
 
-export function SignInScreen({ core, session }: Props): ReactNode {
+export function SignInScreen({ core, session, unread }: Props): ReactNode {
   const { t } = useTranslation();
   const [email, setEmail] = useState(session.email ?? '');
   const [codeSent, setCodeSent] = useState(false);
   const typing = useKeyboardShown();
   const { cause } = session;
+  const recordingCut = unread.some(
+    (notice) => notice.kind === 'interrupted' && notice.reason === 'signed_out',
+  );
 
   return (
     <CenteredPage>
@@ -45,7 +51,7 @@ export function SignInScreen({ core, session }: Props): ReactNode {
           role="status"
           tone={cause === 'ended' ? 'warning' : 'primary'}
           title={t(`signIn.${cause}.title`)}
-          body={t(`signIn.${cause}.body`)}
+          body={joinSentences(recordingCut && t('signIn.recordingCut'), t(`signIn.${cause}.body`))}
         />
       )}
       {codeSent ? (

@@ -20,7 +20,8 @@ const PERIODS = [
 export function SubscriptionScreen(): ReactNode {
   const { t } = useTranslation();
   const { purchases } = useApp();
-  const credits = creditsLeft(useFreshProfile());
+  const user = useFreshProfile();
+  const credits = creditsLeft(user);
 
   useEffect(() => purchases.acknowledge, [purchases]);
 
@@ -33,7 +34,11 @@ export function SubscriptionScreen(): ReactNode {
             <Meter
               key={period}
               label={t(`subscription.credits.${period}`)}
-              figure={t('common.partOf', { part: credits[period], whole })}
+              figure={
+                user.subscriptionActive
+                  ? t('common.partOf', { part: credits[period], whole })
+                  : t('subscription.credits.none')
+              }
               value={credits[period]}
               total={whole}
             />

@@ -77,6 +77,21 @@ test('a verified purchase subscribes even if the store cannot finish it yet', as
   expect(calls.at(-1)).toBe('finish first');
 });
 
+test('a renewal that the store does not report is sent on return, and when the plan runs out', async () => {
+  const { store, script, foreground, profile, setSubscribed } = setUp();
+  store.follow();
+  await settle();
+  script.owned = [PURCHASE];
+  foreground.set(false);
+  foreground.set(true);
+  await settle();
+  expect(profile.getState().subscriptionActive).toBe(true);
+
+  setSubscribed(false);
+  await settle();
+  expect(profile.getState().subscriptionActive).toBe(true);
+});
+
 test('Restore subscribes from what the store holds, or says that it holds nothing', async () => {
   const { store, script, result } = setUp();
   await store.restore();
