@@ -17,8 +17,6 @@ export type Route = keyof typeof ROUTES;
 export const routeOf = ({ method, path }: Exchange) =>
   (Object.keys(ROUTES) as Route[]).find((route) => ROUTES[route].test(`${method} ${path}`))!;
 
-export type Traffic = ReturnType<typeof watchTraffic>;
-
 /**
  * A run's measure of time. It counts the requests that move captures, so a schedule meets the
  * programs at much the same points on a fast machine and on a loaded one.
