@@ -8,12 +8,14 @@ import { isProxyLimit, isTimeout } from './failure';
 const FIRST_GUESS_RATE = (4 * PART_SIZE_BYTES) / SECOND;
 /** Below this, two requests side by side could both miss their deadline. */
 const CRAWL_RATE = 8192 / SECOND;
+const FRUITLESS_CUT_SLOWDOWN = 4;
 
 /** How much sending time is kept in flight: enough to fill the link, little to lose in a cut. */
-const MIN_HORIZON_MS = SECOND;
+const MIN_HORIZON_MS = 1.2 * SECOND;
 const MAX_HORIZON_MS = 4 * SECOND;
-const HORIZON_ROUND_TRIPS = 3;
-const REQUESTS_A_WINDOW = 8;
+const HORIZON_ROUND_TRIPS = 2.5;
+/** Few, because a cut loses the unfinished part of each. */
+const REQUESTS_A_WINDOW = 3;
 
 const MIN_DEADLINE_MS = 15 * SECOND;
 const MAX_DEADLINE_MS = 45 * SECOND;
@@ -23,6 +25,8 @@ export interface LinkModel {
   /** Bytes to keep in flight. */
   windowBytes(): number;
   requestBytes(): number;
+  /** How long these bytes take at the pace at which replies now come back. */
+  paceMs(bytes: number): number;
   /** So slow that requests must go strictly one at a time. */
   isCrawling(): boolean;
   deadlineMs(bytesInFlight: number): number;
@@ -40,6 +44,9 @@ export function createLinkModel(clock: Clock, slots: number): LinkModel {
   const unknown = {
     rate: null as number | null,
     roundTripMs: null as number | null,
+    lastReplyMs: 0,
+    /** A part has arrived since the last cut. */
+    hasCarried: false,
     /** Halves when a request breaks, and creeps back up. */
     cautionBytes: MAX_BODY_BYTES,
     proxyLimitBytes: MAX_BODY_BYTES,
@@ -48,9 +55,11 @@ export function createLinkModel(clock: Clock, slots: number): LinkModel {
   let acknowledged = 0;
 
   const rate = (): number => link.rate ?? FIRST_GUESS_RATE;
-  const isCrawling = (): boolean => rate() < CRAWL_RATE;
   const horizonMs = (): number =>
     clamp(HORIZON_ROUND_TRIPS * (link.roundTripMs ?? 0), MIN_HORIZON_MS, MAX_HORIZON_MS);
+  const isCrawling = (): boolean =>
+    rate() < CRAWL_RATE ||
+    (link.cautionBytes < MAX_BODY_BYTES && rate() * horizonMs() < PART_SIZE_BYTES);
   const windowBytes = (): number =>
     isCrawling()
       ? PART_SIZE_BYTES
@@ -61,10 +70,17 @@ export function createLinkModel(clock: Clock, slots: number): LinkModel {
     // A quick answer with a low rate only shows that there was little to send.
     const slowedDown = sample < rate() && elapsedMs > horizonMs();
     link.rate = slowedDown ? sample : Math.max(sample, rate());
+    link.lastReplyMs = elapsedMs;
+    link.hasCarried = true;
     link.cautionBytes = Math.min(link.cautionBytes + PART_SIZE_BYTES, MAX_BODY_BYTES);
   }
 
-  function learnFailure(error: unknown, bytes: number, bytesMeanwhile: number): void {
+  function learnFailure(
+    error: unknown,
+    bytes: number,
+    bytesMeanwhile: number,
+    untriedRate: number | null,
+  ): void {
     if (isProxyLimit(error)) {
       link.proxyLimitBytes = Math.min(link.proxyLimitBytes, bytes / 2);
     } else if (isTimeout(error)) {
@@ -72,6 +88,9 @@ export function createLinkModel(clock: Clock, slots: number): LinkModel {
     } else if (error instanceof TransportError && error.code === 'unreachable') {
       // Some proxies hang up on a large body without a word.
       link.cautionBytes = Math.min(link.cautionBytes, bytes / 2);
+      // Requests that share a slow link can all be cut before any has brought a whole part.
+      if (untriedRate && bytesMeanwhile === 0) link.rate = untriedRate / FRUITLESS_CUT_SLOWDOWN;
+      link.hasCarried = false;
     }
   }
 
@@ -89,6 +108,8 @@ export function createLinkModel(clock: Clock, slots: number): LinkModel {
       return Math.max(1, parts) * PART_SIZE_BYTES;
     },
 
+    paceMs: (bytes) => Math.min(link.lastReplyMs, horizonMs()) * Math.min(1, bytes / windowBytes()),
+
     deadlineMs: (bytesInFlight) =>
       link.rate
         ? Math.min(MIN_DEADLINE_MS + (4 * bytesInFlight) / link.rate, MAX_DEADLINE_MS)
@@ -97,15 +118,16 @@ export function createLinkModel(clock: Clock, slots: number): LinkModel {
     async observe(bytes, request) {
       const startedAt = clock.uptime();
       const acknowledgedBefore = acknowledged;
+      const untriedRate = link.hasCarried ? null : rate();
       try {
         const reply = await request();
         const elapsedMs = Math.max(1, clock.uptime() - startedAt);
         acknowledged += bytes;
         if (bytes > 0) learnRate(acknowledged - acknowledgedBefore, elapsedMs);
-        else link.roundTripMs = Math.min(link.roundTripMs ?? Infinity, elapsedMs);
+        link.roundTripMs = Math.min(link.roundTripMs ?? Infinity, elapsedMs);
         return reply;
       } catch (error) {
-        if (bytes > 0) learnFailure(error, bytes, acknowledged - acknowledgedBefore);
+        if (bytes > 0) learnFailure(error, bytes, acknowledged - acknowledgedBefore, untriedRate);
         throw error;
       }
     },

@@ -2,6 +2,15 @@ import { type CallOptions, TransportError } from '@sitecairn/api-client';
 import type { Clock, Release } from '../ports';
 import type { LinkModel } from './link-model';
 
+/**
+ * The gap after a part, in multiples of the link's pace. Requests that leave together share the link
+ * and end together, and it then idles for a round trip. Beyond the window they leave slower than
+ * they end.
+ */
+const GAP_WITHIN_WINDOW = 0.7;
+const GAP_BEYOND_WINDOW = 1.5;
+const SHORTEST_TIMER_MS = 5;
+
 export type Request<T> = (call: CallOptions) => Promise<T>;
 
 /** Runs a request under its deadline. It is for one request, made at once. */
@@ -35,6 +44,8 @@ export function createRequestGate(
   let members: { source: PartSource; openRequests: number }[] = [];
   let openRequests = 0;
   let openBytes = 0;
+  let lastPart = { leftAt: 0, bytes: 0 };
+  let cancelGap: Release | undefined;
 
   function permitFor(signal: AbortSignal, bytes: number, extraMs = 0): Permit {
     return (request) =>
@@ -68,9 +79,18 @@ export function createRequestGate(
     });
   }
 
+  function waitsForGap(gap: number): boolean {
+    cancelGap?.();
+    const waitMs = lastPart.leftAt + gap * link.paceMs(lastPart.bytes) - clock.uptime();
+    const waits = openBytes > 0 && waitMs >= SHORTEST_TIMER_MS;
+    cancelGap = waits ? clock.after(waitMs, pull) : undefined;
+    return waits;
+  }
+
   function startPart(): boolean {
     const maxBytes = link.requestBytes();
     const hasRoom = openBytes + maxBytes <= link.windowBytes();
+    if (waitsForGap(hasRoom ? GAP_WITHIN_WINDOW : GAP_BEYOND_WINDOW)) return false;
     // No upload may take every slot, and each may have one request beyond the window. So one that
     // has stalled cannot hold up the others.
     const allowedEach = hasRoom ? Math.max(1, slots - 1) : Number(!link.isCrawling());
@@ -78,6 +98,7 @@ export function createRequestGate(
       const part = member.openRequests < allowedEach ? member.source.next(maxBytes) : null;
       if (!part) continue;
       member.openRequests += 1;
+      lastPart = { leftAt: clock.uptime(), bytes: part.bytes };
       occupy(part.bytes, () =>
         part
           .send(permitFor(member.source.signal, part.bytes))
