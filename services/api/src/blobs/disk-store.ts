@@ -1,10 +1,14 @@
-import { mkdir, open, opendir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { createWriteStream } from 'node:fs';
+import { mkdir, open, opendir, readFile, rm, stat } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import pMap from 'p-map';
 import type { BlobStore } from './blob-store';
 
 const PRIVATE_FOLDER = 0o700;
 const PRIVATE_FILE = 0o600;
+/** Chunks that arrive during one write share the next, up to this size. */
+const WRITE_BYTES = 256 * 1024;
 
 function nullOn(code: string): (error: NodeJS.ErrnoException) => null {
   return (error) => {
@@ -56,7 +60,15 @@ export function createDiskStore(directory: string): BlobStore {
     async put(key, source) {
       const path = join(base, key);
       await ensureFolder(dirname(path));
-      await writeFile(path, source, { flag: 'wx', mode: PRIVATE_FILE, flush: true });
+      await pipeline(
+        source,
+        createWriteStream(path, {
+          flags: 'wx',
+          mode: PRIVATE_FILE,
+          flush: true,
+          highWaterMark: WRITE_BYTES,
+        }),
+      );
       await flushFolder(dirname(path));
     },
     get: (key) => readFile(join(base, key)).catch(nullOn('ENOENT')),

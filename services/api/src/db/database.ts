@@ -50,7 +50,7 @@ export function onlyRow<Row>([row]: Row[]): Row {
   return row;
 }
 
-/** Builds something once for each pool or connection. For a query, building costs more than running. */
+/** Builds something once for each pool or connection. */
 export function oncePer<Key extends object, Value>(
   build: (key: Key) => Value,
 ): (key: Key) => Value {
@@ -60,6 +60,14 @@ export function oncePer<Key extends object, Value>(
     built.set(key, value);
     return value;
   };
+}
+
+/** A statement that is built and planned once, since either costs more than running it. */
+export function prepared<Statement>(
+  name: string,
+  build: (db: Queries) => { prepare(name: string): Statement },
+): (db: Queries) => Statement {
+  return oncePer((db: Queries) => build(db).prepare(name));
 }
 
 const queriesOn = oncePer((client: pg.PoolClient) => drizzle(client, CASING));

@@ -44,6 +44,17 @@ function logRequests(logger: Logger): MiddlewareHandler<Env> {
   };
 }
 
+const answerPreflight = cors({ maxAge: 86_400 });
+
+/** Safe, because a browser never sends a bearer token on its own. */
+const allowAnyOrigin: MiddlewareHandler<Env> = (c, next) => {
+  // On other requests `cors` would turn each reply into a stream, which is slow.
+  if (c.req.method === 'OPTIONS') return answerPreflight(c, next);
+  c.header('Access-Control-Allow-Origin', '*');
+  c.header('Access-Control-Expose-Headers', 'Content-Range,Retry-After,X-Request-Id');
+  return next();
+};
+
 /** Nothing that the API serves may run as a page or rest in a shared cache. */
 const inertReplies: MiddlewareHandler<Env> = (c, next) => {
   c.header('Content-Security-Policy', "default-src 'none'; sandbox");
@@ -57,6 +68,8 @@ const limitBodies: MiddlewareHandler<Env> = (c, next) => {
   // Parts are counted as they are read from the raw stream.
   if (route === '/uploads/:id/parts/:n') return next();
   const maxSize = route === '/backup/:captureId/thumbnail' ? MAX_THUMBNAIL_BYTES : MAX_JSON_BYTES;
+  // Node holds a body to its declared length, so only the others need counting.
+  if (Number(c.req.header('Content-Length')) <= maxSize) return next();
   const onError = (): never => {
     throw new Refusal('body_too_large', `This body may be at most ${maxSize / 1024} KiB.`);
   };
@@ -72,14 +85,7 @@ export function createApp(services: Services): App {
   const answerError = answerErrors(services.logger);
   app.onError(answerError);
   app.notFound((c) => answerError(new Refusal('not_found', 'There is no such route.'), c));
-  app.use(
-    requestId(),
-    logRequests(services.logger),
-    // Any origin may call, because a bearer token is never sent by a browser on its own.
-    cors({ maxAge: 86_400, exposeHeaders: ['Content-Range', 'Retry-After', 'X-Request-Id'] }),
-    inertReplies,
-    limitBodies,
-  );
+  app.use(requestId(), logRequests(services.logger), allowAnyOrigin, inertReplies, limitBodies);
 
   app.openAPIRegistry.registerComponent('securitySchemes', 'bearer', {
     type: 'http',

@@ -1,6 +1,6 @@
 import { STORAGE_QUOTA_BYTES, type User } from '@sitecairn/contracts';
 import { eq, sql } from 'drizzle-orm';
-import { oncePer, onlyRow, type Queries } from '../../db/database';
+import { onlyRow, prepared, type Queries } from '../../db/database';
 import { type Account, users } from '../../db/schema';
 import { Refusal } from '../../refusal';
 
@@ -40,13 +40,12 @@ export function userView(account: Account, now: Date): User {
   };
 }
 
-const accountLock = oncePer((tx: Queries) =>
+const accountLock = prepared('lock_account', (tx) =>
   tx
     .select()
     .from(users)
     .where(eq(users.id, sql.placeholder('id')))
-    .for('no key update')
-    .prepare('lock_account'),
+    .for('no key update'),
 );
 
 /** Makes the rest of the transaction the only change to this account, on any node. */

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { type BackupReply, type CaptureRecord, STORAGE_QUOTA_BYTES } from '@sitecairn/contracts';
-import { eq } from 'drizzle-orm';
-import { type Capture, captures, thumbnails } from '../../db/schema';
+import { type Capture, thumbnails } from '../../db/schema';
 import { Refusal } from '../../refusal';
 import type { Storage } from '../../storage';
 import { requireSubscription } from '../accounts/account';
 import { backupClaims } from '../captures/claims';
 import { type Ledger, withLedger } from '../captures/ledger';
+import { byCaptureId } from '../captures/lookups';
 import { addCapture, findByRecord, recalled } from '../captures/records';
 import { statusView } from '../captures/views';
 import { recountKeptBytes } from '../content/damage';
@@ -16,7 +16,7 @@ import { uploadView } from '../uploads/uploads';
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
 async function requireCapture({ find }: Ledger, captureId: string): Promise<Capture> {
-  const capture = await find(eq(captures.captureId, captureId));
+  const capture = await find(byCaptureId(captureId));
   if (!capture) throw new Refusal('not_found', 'There is no such capture.');
   return capture;
 }

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { and, eq, type SQL, sql, type WithSubquery } from 'drizzle-orm';
-import { LRUCache } from 'lru-cache';
-import pLimit, { type LimitFunction } from 'p-limit';
-import { CHANGE_CHANNEL } from '../../db/change-listener';
-import type { Queries } from '../../db/database';
-import { type Account, type Capture, captures, segments, thumbnails, users } from '../../db/schema';
+import { eq } from 'drizzle-orm';
+import { oncePer, type Queries } from '../../db/database';
+import { type Account, type Capture, thumbnails } from '../../db/schema';
+import { shareCommits } from '../../db/shared-commits';
 import type { Storage } from '../../storage';
 import { lockAccount } from '../accounts/account';
 import { discardContents } from '../content/discard';
 import { backupClaims, isClaimed, isPromised, relayClaims } from './claims';
+import { saveCapture, saveCounters } from './ledger-writes';
+import type { Lookup } from './lookups';
 import { statusView } from './views';
 
 const FORGOTTEN = { lat: null, lon: null, accuracyM: null, deviceModel: null, osVersion: null };
@@ -25,7 +25,9 @@ export interface Ledger {
   /** Its counters follow each change. */
   account: Account;
   /** Finds and locks one of this account's captures. */
-  find(where: SQL | undefined): Promise<Capture | undefined>;
+  find(lookup: Lookup): Promise<Capture | undefined>;
+  /** Takes in a new capture, which its first change stores. */
+  add(capture: Capture): Capture;
   /** Applies a change and all that follows from it: counters, the feed, and dropping unclaimed bytes. */
   change(capture: Capture, change: Partial<Capture>): Promise<Capture>;
   /** Publishes `count` changes that the caller has numbered on from `account.lastChange`. */
@@ -58,95 +60,62 @@ function settle(
 }
 
 function openLedger(tx: Queries, account: Account, now: Date, dropped: string[]): Ledger {
-  function accountWrite(): WithSubquery {
-    const { id, lastChange, undeliveredBytes, storageUsedBytes } = account;
-    return tx.$with('account_write').as(
-      tx
-        .update(users)
-        .set({ lastChange, undeliveredBytes, storageUsedBytes })
-        .where(eq(users.id, id))
-        .returning({ announced: sql`pg_notify(${CHANGE_CHANNEL}, ${id})`.as('announced') }),
-    );
-  }
-
+  const unstored = new Set<Capture>();
   return {
     tx,
     now,
     account,
-    async find(where) {
-      const [capture] = await tx
-        .select()
-        .from(captures)
-        .where(and(eq(captures.ownerId, account.id), where))
-        .for('update');
+    find: (lookup) => lookup(tx, account.id, 'lock'),
+    add(capture) {
+      unstored.add(capture);
       return capture;
     },
     async change(before, asked) {
-      const { uploadId, contentId } = before;
-      const patch = settle(account, before, asked, now);
-      const after = { ...before, ...patch };
-
-      // One statement, because the account's next change waits for every round trip of this one.
-      const writes = [accountWrite()];
+      const after = { ...before, ...settle(account, before, asked, now) };
+      await saveCapture(tx, account, after, unstored.delete(before) ? null : before);
       if (backupClaims(before) && !backupClaims(after)) {
-        writes.push(
-          tx
-            .$with('thumbnail_drop')
-            .as(tx.delete(thumbnails).where(eq(thumbnails.uploadId, uploadId))),
-        );
+        await tx.delete(thumbnails).where(eq(thumbnails.uploadId, before.uploadId));
       }
-      if (after.contentId !== contentId) {
-        writes.push(
-          tx.$with('segment_drop').as(tx.delete(segments).where(eq(segments.contentId, contentId))),
-        );
-        dropped.push(contentId);
-      }
-      await tx
-        .with(...writes)
-        .update(captures)
-        .set(patch)
-        .where(eq(captures.uploadId, uploadId));
+      if (after.contentId !== before.contentId) dropped.push(before.contentId);
       return after;
     },
     async announce(count) {
       account.lastChange += count;
-      const write = accountWrite();
-      await tx.with(write).select().from(write);
+      await saveCounters(tx, account);
     },
   };
 }
 
-/** A busy account queues here, so that it cannot fill the pool with connections that wait for its lock. */
-const accountQueues = new LRUCache<string, LimitFunction>({
-  max: 1000,
-  memoMethod: () => pLimit(3),
-});
+type AccountWork = (tx: Queries, account: Account) => Promise<unknown>;
 
+const underAccountLock = oncePer((transact: Storage['transact']) =>
+  shareCommits<AccountWork>((accountId, works) =>
+    transact(async (tx) => {
+      const account = await lockAccount(tx, accountId);
+      const results: unknown[] = [];
+      for (const work of works) results.push(await work(tx, account));
+      return results;
+    }),
+  ),
+);
+
+/** `work` may be undone and run again, so it must change nothing but the database. */
 export async function withLedger<T>(
   { transact, vault, clock }: Storage,
   accountId: string,
   work: (ledger: Ledger) => Promise<T>,
 ): Promise<T> {
-  const dropped: string[] = [];
-  const result = await accountQueues.memo(accountId)(() =>
-    transact(async (tx) =>
-      work(openLedger(tx, await lockAccount(tx, accountId), clock.now(), dropped)),
-    ),
-  );
+  let dropped: string[] = [];
+  const result = await underAccountLock(transact)(accountId, (tx, account) => {
+    dropped = [];
+    return work(openLedger(tx, account, clock.now(), dropped));
+  });
   // Only after the commit: a crash here leaves bytes without a row, never a row without bytes.
   await discardContents(vault, dropped);
-  return result;
+  return result as T;
 }
 
 /** The change that drops a capture's bytes. */
 export function emptied(capture: Capture): Partial<Capture> {
   return { contentId: randomUUID(), missing: [[0, capture.sizeBytes]] };
-}
-
-/** Matches the capture only while it still has the very bytes that `seen` had. */
-export function sameContent(seen: Capture): SQL | undefined {
-  return and(
-    eq(captures.contentId, seen.contentId),
-    eq(captures.contentRevision, seen.contentRevision),
-  );
 }

@@ -1,27 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import { type CaptureRecord, dayOf, MAX_CAPTURE_BYTES } from '@sitecairn/contracts';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
-import { onlyRow, type Queries } from '../../db/database';
+import { sql } from 'drizzle-orm';
 import { type Capture, captures } from '../../db/schema';
 import { Refusal } from '../../refusal';
 import type { Ledger } from './ledger';
+import { byCaptureId } from './lookups';
 
 /** Leaves out uploads that were cancelled or abandoned with nothing to show for them. */
 export const isOnRecord = sql`(${captures.delivery} <> 'none' or ${captures.backup} <> 'none')`;
 
 export function inGibibytes(bytes: number): string {
   return `${bytes / 1024 ** 3} GiB`;
-}
-
-export async function findCapture(
-  db: Queries,
-  ownerId: string,
-  where: SQL | undefined,
-): Promise<Capture | undefined> {
-  const [capture] = await db
-    .select()
-    .from(captures)
-    .where(and(eq(captures.ownerId, ownerId), where));
-  return capture;
 }
 
 /** The capture that a record describes, if the server knows it. A record that contradicts it is refused. */
@@ -35,7 +24,7 @@ export async function findByRecord(
       `sizeBytes: a capture may be at most ${inGibibytes(MAX_CAPTURE_BYTES)}.`,
     );
   }
-  const known = await ledger.find(eq(captures.captureId, record.captureId));
+  const known = await ledger.find(byCaptureId(record.captureId));
   if (known && (known.sha256 !== record.sha256 || known.sizeBytes !== record.sizeBytes)) {
     throw new Refusal(
       'digest_conflict',
@@ -46,19 +35,30 @@ export async function findByRecord(
 }
 
 /** Adds a capture that nothing claims yet. */
-export function addCapture({ tx, account, now }: Ledger, record: CaptureRecord): Promise<Capture> {
-  return tx
-    .insert(captures)
-    .values({
-      ...record,
-      ownerId: account.id,
-      capturedInstant: new Date(record.capturedAt),
-      day: dayOf(record.capturedAt),
-      missing: [[0, record.sizeBytes]],
-      touchedAt: now,
-    })
-    .returning()
-    .then(onlyRow);
+export function addCapture({ add, account, now }: Ledger, record: CaptureRecord): Capture {
+  return add({
+    ...record,
+    uploadId: randomUUID(),
+    backupUploadId: null,
+    ownerId: account.id,
+    capturedInstant: new Date(record.capturedAt),
+    day: dayOf(record.capturedAt),
+    delivery: 'none',
+    lastError: null,
+    relayKey: null,
+    stagedAt: null,
+    expiresAt: null,
+    deliveredAt: null,
+    backup: 'none',
+    lastChange: 0,
+    stagedChange: 0,
+    contentId: randomUUID(),
+    contentRevision: 0,
+    missing: [[0, record.sizeBytes]],
+    touchedAt: now,
+    keepUntil: null,
+    auditDueAt: null,
+  });
 }
 
 /** Takes back the place and device if they were forgotten. A record is otherwise never rewritten. */

@@ -1,10 +1,11 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
-import { type Capture, captures, segments } from '../../db/schema';
+import { and, eq, sql } from 'drizzle-orm';
+import { prepared } from '../../db/database';
+import { type Capture, segments } from '../../db/schema';
 import type { Storage } from '../../storage';
 import { later } from '../../time';
 import { isPromised, RETENTION_MS } from '../captures/claims';
-import { emptied, sameContent, withLedger } from '../captures/ledger';
-import { findCapture } from '../captures/records';
+import { emptied, withLedger } from '../captures/ledger';
+import { byCaptureId, withSameContent } from '../captures/lookups';
 import type { Damage } from './reader';
 
 interface Stocktake {
@@ -14,15 +15,19 @@ interface Stocktake {
   unrecorded: string[];
 }
 
+const blobNames = prepared('blob_names', (db) =>
+  db
+    .select({ name: segments.blobName })
+    .from(segments)
+    .where(eq(segments.contentId, sql.placeholder('contentId'))),
+);
+
 export async function takeStock(
   { db, vault }: Storage,
   { contentId }: Capture,
 ): Promise<Stocktake> {
   // Rows first: a blob is written before its row, so every row read here has had its blob.
-  const rows = await db
-    .select({ name: segments.blobName })
-    .from(segments)
-    .where(eq(segments.contentId, contentId));
+  const rows = await blobNames(db).execute({ contentId });
   const recorded = new Set(rows.map(({ name }) => name));
   const stored = await vault.names(contentId);
   return {
@@ -42,7 +47,7 @@ export async function reportDamage(
   damage: Damage,
 ): Promise<boolean> {
   const reported = await withLedger(storage, seen.ownerId, async ({ find, change, now }) => {
-    const capture = await find(sameContent(seen));
+    const capture = await find(withSameContent(seen));
     if (!capture) return false;
     const startsOver =
       damage === 'integrity' && (capture.delivery === 'uploading' || capture.backup === 'pending');
@@ -64,7 +69,7 @@ export async function strikeOffAbsentBytes(storage: Storage, seen: Capture): Pro
   if (absent.length === 0) return false;
   await reportDamage(storage, seen, 'vanished');
   await withLedger(storage, seen.ownerId, async ({ tx, find, change }) => {
-    const capture = await find(sameContent(seen));
+    const capture = await find(withSameContent(seen));
     if (!capture || isPromised(capture)) return;
     const lost = await tx
       .delete(segments)
@@ -90,18 +95,14 @@ export async function recountKeptBytes(
   ownerId: string,
   captureId: string,
 ): Promise<void> {
-  const kept = await findCapture(
-    storage.db,
-    ownerId,
-    and(eq(captures.captureId, captureId), isNotNull(captures.keepUntil)),
-  );
-  if (!kept) return;
+  const kept = await byCaptureId(captureId)(storage.db, ownerId);
+  if (!kept?.keepUntil) return;
   if (kept.lastError !== 'integrity') {
     await strikeOffAbsentBytes(storage, kept);
     return;
   }
   await withLedger(storage, ownerId, async ({ find, change }) => {
-    const capture = await find(sameContent(kept));
+    const capture = await find(withSameContent(kept));
     if (capture) await change(capture, { keepUntil: null });
   });
 }

@@ -1,7 +1,7 @@
 import type { ByteRange } from '@sitecairn/contracts';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { pMapIterable } from 'p-map';
-import type { Queries } from '../../db/database';
+import { prepared, type Queries } from '../../db/database';
 import { type Segment, segments } from '../../db/schema';
 import type { Storage } from '../../storage';
 
@@ -20,6 +20,20 @@ export class DamagedContent extends Error {
   }
 }
 
+const segmentPage = prepared('segment_page', (db) =>
+  db
+    .select()
+    .from(segments)
+    .where(
+      and(
+        eq(segments.contentId, sql.placeholder('contentId')),
+        gt(segments.endByte, sql.placeholder('position')),
+      ),
+    )
+    .orderBy(segments.endByte)
+    .limit(SEGMENTS_PER_QUERY),
+);
+
 async function* segmentsOver(
   db: Queries,
   contentId: string,
@@ -27,12 +41,7 @@ async function* segmentsOver(
 ): AsyncIterable<Segment> {
   let position = start;
   while (position < end) {
-    const page = await db
-      .select()
-      .from(segments)
-      .where(and(eq(segments.contentId, contentId), gt(segments.endByte, position)))
-      .orderBy(segments.endByte)
-      .limit(SEGMENTS_PER_QUERY);
+    const page = await segmentPage(db).execute({ contentId, position });
     if (page.length === 0) throw new DamagedContent('vanished');
     for (const segment of page) {
       if (segment.startByte > position) throw new DamagedContent('vanished');

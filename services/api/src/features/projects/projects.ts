@@ -1,6 +1,6 @@
 import type { Project } from '@sitecairn/contracts';
 import { and, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
-import type { Queries } from '../../db/database';
+import { prepared, type Queries } from '../../db/database';
 import { captures, type ProjectRow, projects } from '../../db/schema';
 import { Refusal } from '../../refusal';
 import type { Storage } from '../../storage';
@@ -30,13 +30,25 @@ function owned(ownerId: string, ids?: string[]): SQL | undefined {
   return and(eq(projects.ownerId, ownerId), ids && inArray(projects.id, ids));
 }
 
+const ownProjects = prepared('own_projects', (db) =>
+  db
+    .select()
+    .from(projects)
+    .where(
+      and(
+        eq(projects.ownerId, sql.placeholder('ownerId')),
+        sql`${projects.id} = any(${sql.placeholder('ids')})`,
+      ),
+    ),
+);
+
 /** One of these projects, removed or not. Refuses if the account has none of them. */
 export async function requireOwnProject(
   db: Queries,
   ownerId: string,
   ids: string[],
 ): Promise<ProjectRow> {
-  const [project] = await db.select().from(projects).where(owned(ownerId, ids)).limit(1);
+  const [project] = await ownProjects(db).execute({ ownerId, ids });
   if (!project) throw projectNotFound();
   return project;
 }

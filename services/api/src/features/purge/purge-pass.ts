@@ -45,8 +45,9 @@ async function changeEach(
       .limit(BATCH_SIZE);
     for (const { ownerId, uploadId } of batch) {
       signal?.throwIfAborted();
-      const done = await withLedger(storage, ownerId, async ({ find, change }) => {
-        const capture = await find(and(eq(captures.uploadId, uploadId), due));
+      const done = await withLedger(storage, ownerId, async ({ tx, change }) => {
+        const isStillDue = and(eq(captures.uploadId, uploadId), due);
+        const [capture] = await tx.select().from(captures).where(isStillDue).for('update');
         return capture && change(capture, changeFor(capture));
       }).catch(unlessErased);
       if (done) changed += 1;

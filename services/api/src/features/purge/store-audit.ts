@@ -5,7 +5,6 @@ import type { Storage } from '../../storage';
 import { DAY_MS, later } from '../../time';
 import { unlessErased } from '../accounts/account';
 import { isPromised } from '../captures/claims';
-import { sameContent } from '../captures/ledger';
 import { reportDamage, takeStock } from '../content/damage';
 
 const AUDITS_PER_PASS = 1000;
@@ -44,7 +43,13 @@ export async function auditContents(storage: Storage, signal?: AbortSignal): Pro
     const { rowCount: unchanged } = await db
       .update(captures)
       .set({ auditDueAt: nextAudit(capture, clock.now()) })
-      .where(and(sameContent(capture), eq(captures.lastChange, capture.lastChange)));
+      .where(
+        and(
+          eq(captures.contentId, capture.contentId),
+          eq(captures.contentRevision, capture.contentRevision),
+          eq(captures.lastChange, capture.lastChange),
+        ),
+      );
     // A whole capture takes no more parts, so none of these blobs can still get a row.
     if (unchanged && isPromised(capture)) {
       for (const name of unrecorded) await vault.discard(capture.contentId, name);

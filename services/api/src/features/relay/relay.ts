@@ -5,10 +5,11 @@ import { Refusal } from '../../refusal';
 import type { Services } from '../../services';
 import { resumeFrom } from '../captures/feed';
 import { withLedger } from '../captures/ledger';
-import { findCapture } from '../captures/records';
+import { byRelayKey, type Lookup } from '../captures/lookups';
 import { recordView } from '../captures/views';
 import { verifyContent } from '../content/verify';
 import { noteDesktopOnline, requireOwnProject } from '../projects/projects';
+import { isOverdue } from './expiry';
 
 const PAGE_SIZE = 100;
 
@@ -20,9 +21,9 @@ function notInRelay(): Refusal {
 }
 
 /** Keys are opaque to clients, so one of the wrong shape is unknown rather than malformed. */
-function hasKey(key: string): SQL {
+function byKey(key: string): Lookup {
   if (!idSchema.safeParse(key).success) throw notInRelay();
-  return eq(captures.relayKey, key);
+  return byRelayKey(key);
 }
 
 function isWaiting(now: Date): SQL | undefined {
@@ -74,8 +75,8 @@ export async function loadRelayItem(
   ownerId: string,
   key: string,
 ): Promise<Capture> {
-  const capture = await findCapture(db, ownerId, and(hasKey(key), isWaiting(clock.now())));
-  if (!capture) throw notInRelay();
+  const capture = await byKey(key)(db, ownerId);
+  if (capture?.delivery !== 'staged' || isOverdue(capture, clock.now())) throw notInRelay();
   return capture;
 }
 
@@ -87,7 +88,7 @@ export async function confirmReceipt(
   sha256: string,
 ): Promise<void> {
   const capture = await withLedger(services, ownerId, async ({ find, change, now }) => {
-    const found = await find(hasKey(key));
+    const found = await find(byKey(key));
     if (!found) throw notInRelay();
     if (found.sha256 !== sha256 || found.delivery === 'delivered') return found;
     return change(found, {

@@ -5,7 +5,8 @@ import type { Services } from '../../services';
 import { later } from '../../time';
 import { isSubscribed, subscriptionRequired } from '../accounts/account';
 import { RETENTION_MS } from '../captures/claims';
-import { type Ledger, sameContent, withLedger } from '../captures/ledger';
+import { type Ledger, withLedger } from '../captures/ledger';
+import { withSameContent } from '../captures/lookups';
 import { strikeOffAbsentBytes } from '../content/damage';
 import { verifyContent } from '../content/verify';
 import { loadUpload, requireOpen } from './uploads';
@@ -26,7 +27,7 @@ async function accept(
   verified: Capture,
   id: string,
 ): Promise<Capture | undefined> {
-  const capture = await find(sameContent(verified));
+  const capture = await find(withSameContent(verified));
   if (!capture || isComplete(requireOpen(capture, id), id)) return capture;
   return change(capture, {
     ...(capture.backup === 'pending' && { backup: isSubscribed(account, now) ? 'stored' : 'none' }),

@@ -2,16 +2,15 @@ import { randomBytes } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
-import { type ByteRange, MAX_BODY_BYTES, PART_SIZE_BYTES } from '@sitecairn/contracts';
-import { sql } from 'drizzle-orm';
-import type { Queries } from '../../db/database';
-import { type Capture, captures } from '../../db/schema';
+import { MAX_BODY_BYTES, PART_SIZE_BYTES } from '@sitecairn/contracts';
+import { and, eq, sql } from 'drizzle-orm';
+import { prepared } from '../../db/database';
+import { type Capture, captures, segments } from '../../db/schema';
 import { Refusal } from '../../refusal';
 import type { Services } from '../../services';
-import { sameContent } from '../captures/ledger';
-import { findCapture } from '../captures/records';
+import { byUploadId } from '../captures/lookups';
 import { readPartBody } from './part-body';
-import { hasUploadId, loadUpload, requireOpen, uploadView } from './uploads';
+import { loadUpload, requireOpen, uploadView } from './uploads';
 
 function checkExtent({ sizeBytes }: Capture, start: number, length: number): void {
   if (length > MAX_BODY_BYTES) {
@@ -33,35 +32,35 @@ function checkExtent({ sizeBytes }: Capture, start: number, length: number): voi
 
 /**
  * Puts on record those bytes of a blob that were still missing, in one statement that reads no
- * earlier segment. The first writer of a byte wins. Null if the blob added nothing.
+ * earlier segment. The first writer of a byte wins. It gives no row if the blob added nothing.
  */
-async function recordBlob(
-  db: Queries,
-  capture: Capture,
-  blob: { name: string; range: ByteRange },
-  now: Date,
-): Promise<{ missing: ByteRange[]; usedWhole: boolean } | null> {
-  const [start, end] = blob.range;
-  const offered = sql`int8multirange(int8range(${start}, ${end}))`;
-  const { rows } = await db.execute<{ missing: string; used_whole: boolean }>(sql`
-    with target as (
-      select content_id, missing * ${offered} as fresh from captures
-      where ${sameContent(capture)} and missing && ${offered} for no key update
-    ), added as (
-      insert into segments (content_id, start_byte, end_byte, blob_name, blob_start_byte)
-      select content_id, lower(piece), upper(piece), ${blob.name}, ${start}
-      from target, unnest(fresh) as piece
-    )
-    update captures set missing = missing - fresh, touched_at = ${now}
-    from target where captures.content_id = target.content_id
-    returning missing, fresh = ${offered} as used_whole`);
-  const [row] = rows;
-  if (!row) return null;
-  return {
-    missing: captures.missing.mapFromDriverValue(row.missing) as ByteRange[],
-    usedWhole: row.used_whole,
-  };
-}
+const recordBlob = prepared('record_blob', (db) => {
+  const { placeholder } = sql;
+  const offered = sql`int8multirange(int8range(${placeholder('start')}, ${placeholder('end')}))`;
+  const isSameContent = and(
+    eq(captures.contentId, placeholder('contentId')),
+    eq(captures.contentRevision, placeholder('contentRevision')),
+  );
+  const target = db.$with('target').as(
+    db
+      .select({ contentId: captures.contentId, fresh: sql`missing * ${offered}`.as('fresh') })
+      .from(captures)
+      .where(and(isSameContent, sql`missing && ${offered}`))
+      .for('no key update'),
+  );
+  const added = db.$with('added').as(
+    db.insert(segments).select(sql`
+      select content_id, lower(piece), upper(piece), ${placeholder('name')}, ${placeholder('start')}
+      from target, unnest(fresh) as piece`),
+  );
+  return db
+    .with(target, added)
+    .update(captures)
+    .set({ missing: sql`missing - fresh`, touchedAt: sql`${placeholder('now')}` })
+    .from(target)
+    .where(eq(captures.contentId, target.contentId))
+    .returning({ missing: captures.missing, usedWhole: sql<boolean>`fresh = ${offered}` });
+});
 
 interface PartsRequest {
   ownerId: string;
@@ -76,7 +75,7 @@ export async function receiveParts(
   { ownerId, uploadId, firstPart, incoming }: PartsRequest,
 ): Promise<Capture> {
   const capture = await loadUpload(db, ownerId, uploadId);
-  const { contentId } = capture;
+  const { contentId, contentRevision } = capture;
   const start = firstPart * PART_SIZE_BYTES;
   const declared = incoming.headers['content-length'];
   if (declared) checkExtent(capture, start, Number(declared));
@@ -97,7 +96,7 @@ export async function receiveParts(
   /** Drops the blob and reads the upload afresh, since it may have moved on without this request. */
   async function giveUp(): Promise<Capture> {
     await vault.discard(contentId, name);
-    const current = await findCapture(db, ownerId, hasUploadId(uploadId));
+    const current = await byUploadId(uploadId)(db, ownerId);
     if (current?.contentId !== contentId) await vault.discard(contentId);
     return requireOpen(current, uploadId);
   }
@@ -118,7 +117,8 @@ export async function receiveParts(
   if (end === start || end > capture.sizeBytes || receivedBytes > MAX_BODY_BYTES) return giveUp();
 
   // If this throws the blob must stay, because the commit may have happened all the same.
-  const recorded = await recordBlob(db, capture, { name, range: [start, end] }, clock.now());
+  const blob = { contentId, contentRevision, name, start, end, now: clock.now() };
+  const [recorded] = await recordBlob(db).execute(blob);
   if (!recorded) return giveUp();
 
   const updated = { ...capture, missing: recorded.missing };

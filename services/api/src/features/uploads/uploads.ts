@@ -5,22 +5,18 @@ import {
   PART_SIZE_BYTES,
   type Upload,
 } from '@sitecairn/contracts';
-import { eq, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
-import { oncePer, type Queries } from '../../db/database';
-import { type Capture, captures } from '../../db/schema';
+import type { Queries } from '../../db/database';
+import type { Capture } from '../../db/schema';
 import { Refusal } from '../../refusal';
 import type { Storage } from '../../storage';
 import { backupClaims, relayClaims } from '../captures/claims';
 import { withLedger } from '../captures/ledger';
+import { byUploadId } from '../captures/lookups';
 import { addCapture, findByRecord, inGibibytes, recalled } from '../captures/records';
 import { statusView } from '../captures/views';
 import { recountKeptBytes } from '../content/damage';
 import { projectNotFound, requireOwnProject } from '../projects/projects';
 import { EXPIRED, isOverdue } from '../relay/expiry';
-
-export function hasUploadId(id: string | Placeholder): SQL | undefined {
-  return or(eq(captures.uploadId, id), eq(captures.backupUploadId, id));
-}
 
 function uploadNotFound(): Refusal {
   return new Refusal('not_found', 'There is no such upload. Start it again.');
@@ -37,18 +33,8 @@ export function requireOpen(capture: Capture | undefined, id: string): Capture {
   return capture;
 }
 
-// Found by id alone, so that no cached plan can come to walk all of the owner's captures.
-const uploadById = oncePer((db: Queries) =>
-  db
-    .select()
-    .from(captures)
-    .where(hasUploadId(sql.placeholder('id')))
-    .prepare('upload_by_id'),
-);
-
 export async function loadUpload(db: Queries, ownerId: string, id: string): Promise<Capture> {
-  const [capture] = await uploadById(db).execute({ id });
-  return requireOpen(capture?.ownerId === ownerId ? capture : undefined, id);
+  return requireOpen(await byUploadId(id)(db, ownerId), id);
 }
 
 export function uploadView(capture: Capture, id: string): Upload {
@@ -129,7 +115,7 @@ export function withdrawn({ delivery, backup }: Capture): Pick<Capture, 'deliver
 
 export function cancelUpload(storage: Storage, ownerId: string, id: string): Promise<void> {
   return withLedger(storage, ownerId, async ({ find, change }) => {
-    const capture = await find(hasUploadId(id));
+    const capture = await find(byUploadId(id));
     if (!capture) throw uploadNotFound();
     const { delivery, backup } = withdrawn(capture);
     await change(
