@@ -16,6 +16,11 @@ interface StateStory {
   color: string;
 }
 
+/** A held capture may have come back from a removed project with a backup, or without its file. */
+export function isOnlyOnPhone({ state, localFile, backupState }: Capture): boolean {
+  return state === 'held' && localFile === 'present' && backupState !== 'stored';
+}
+
 /** A capture's state in the user's words. */
 export function useStateStory(capture: Capture): StateStory {
   const { t } = useTranslation();
@@ -55,7 +60,12 @@ export function useStateStory(capture: Capture): StateStory {
 
   switch (capture.state) {
     case 'held':
-      return tell(t('states.held'), t('states.heldOutlook'));
+      if (capture.localFile !== 'present')
+        return tell(t('states.unfiled'), t('states.heldWithoutFile'), true);
+      return tell(
+        t(isOnlyOnPhone(capture) ? 'states.held' : 'states.unfiled'),
+        t('states.heldOutlook'),
+      );
     case 'queued': {
       const cause = capture.awaitsProjectCheck ? 'project_check' : (obstacle ?? 'turn');
       return tell(t(`states.queued.${cause}`), uploadedBytes > 0 ? progress() : null);
