@@ -1,6 +1,6 @@
 import type { CaptureState } from '@sitecairn/contracts';
 import { radii, spacing, stateColors } from '@sitecairn/design-tokens';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
@@ -32,12 +32,12 @@ export function Badge({ label, icon, tint }: Props): ReactNode {
   );
 }
 
-export function StateBadge({ state }: { state: CaptureState }): ReactNode {
+export const StateBadge = memo(function StateBadge({ state }: { state: CaptureState }) {
   const { t } = useTranslation();
   return (
     <Badge label={t(`states.name.${state}`)} icon={STATE_ICONS[state]} tint={stateColors[state]} />
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

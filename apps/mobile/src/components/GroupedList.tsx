@@ -1,11 +1,26 @@
-import { FlashList, type FlashListProps, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useContentPadding } from '../hooks/useClearance';
 import { useScrollEdge } from '../hooks/useScrollEdge';
 import { CardSlice } from './Card';
 
 /** The list lays out every entry that it is given, so it gets more only as the user scrolls. */
 const FIRST_ENTRIES = 100;
+/** Points drawn beyond each edge. It is the phones' default; a browser's is twice that. */
+const DRAW_DISTANCE = 250;
 
 /** A heading, and the rows of the card under it. */
 export interface Group<Row> {
@@ -24,16 +39,25 @@ export function groupBy<Row>(rows: readonly Row[], keyOf: (row: Row) => string):
   return [...groups].map(([key, members]) => ({ key, rows: members }));
 }
 
+interface Place<Row> {
+  row: Row;
+  first: boolean;
+  last: boolean;
+}
+
 type Entry<G, Row> =
-  | { kind: 'heading'; key: string; group: G }
-  | { kind: 'row'; key: string; row: Row; first: boolean; last: boolean };
+  { kind: 'heading'; key: string; group: G } | ({ kind: 'row'; key: string } & Place<Row>);
 
 interface Props<G, Row> extends Pick<
   FlashListProps<unknown>,
   'ListHeaderComponent' | 'ListFooterComponent' | 'onEndReached'
 > {
   groups: readonly (G & Group<Row>)[];
+  /** A change returns the list to its top. Unlike a new `key`, it keeps the rows for reuse. */
+  subject?: string;
   keyOf(row: Row): string;
+  /** A row that scrolls away is reused for one of the same look, so that its icons can stay. */
+  lookOf?(row: Row): string | undefined;
   renderHeading?(group: G): ReactElement;
   renderRow(row: Row): ReactElement;
 }
@@ -54,14 +78,29 @@ function firstEntries<G, Row>(
   return entries;
 }
 
+type SliceProps<Row> = Place<Row> & Pick<Props<unknown, Row>, 'renderRow'>;
+
+/** Entries are made anew at each change of the list, and most of their rows are still the same. */
+function Slice<Row>({ row, first, last, renderRow }: SliceProps<Row>): ReactNode {
+  return useMemo(
+    () => (
+      <CardSlice first={first} last={last}>
+        {renderRow(row)}
+      </CardSlice>
+    ),
+    [row, first, last, renderRow],
+  );
+}
+
 const keyOfEntry = ({ key }: { key: string }): string => key;
-const kindOfEntry = ({ kind }: { kind: string }): string => kind;
 // Rows change places as their state changes, and the list must not scroll after them.
 const STAY_PUT = { disabled: true };
 
 export function GroupedList<G, Row>({
   groups,
+  subject,
   keyOf,
+  lookOf,
   renderHeading,
   renderRow,
   onEndReached,
@@ -78,21 +117,23 @@ export function GroupedList<G, Row>({
       item.kind === 'heading' ? (
         (renderHeading?.(item.group) ?? null)
       ) : (
-        <CardSlice first={item.first} last={item.last}>
-          {renderRow(item.row)}
-        </CardSlice>
+        <Slice row={item.row} first={item.first} last={item.last} renderRow={renderRow} />
       ),
     [renderHeading, renderRow],
   );
+  const scroller = useRef<FlashListRef<Entry<G, Row>>>(null);
+  useLayoutEffect(() => scroller.current?.scrollToTop({ animated: false }), [subject]);
 
   return (
     <FlashList
+      ref={scroller}
       {...list}
       {...useScrollEdge()}
+      drawDistance={DRAW_DISTANCE}
       data={entries}
       renderItem={renderItem}
       keyExtractor={keyOfEntry}
-      getItemType={kindOfEntry}
+      getItemType={(entry) => (entry.kind === 'row' && lookOf?.(entry.row)) || entry.kind}
       maintainVisibleContentPosition={STAY_PUT}
       contentContainerStyle={useContentPadding()}
       onEndReachedThreshold={3}

@@ -2,7 +2,7 @@ import type { Capture } from '@sitecairn/capture-core';
 import type { CaptureType } from '@sitecairn/contracts';
 import { cameraColors, radii, sizes, tones } from '@sitecairn/design-tokens';
 import { Image } from 'expo-image';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApp } from '../hooks/useApp';
 import { Icon } from './Icon';
@@ -15,10 +15,12 @@ interface Props {
 
 /** The type's icon shows until the picture covers it, and stays if there is none. */
 export const Thumbnail = memo(function Thumbnail({ type, uri }: Props) {
+  // A reused row changes its words first, so a fling need not load pictures that only fly past.
+  const settled = useDeferredValue(uri) === uri;
   return (
     <View aria-hidden style={[layout.centered, styles.frame]}>
       <Icon name={type} size={22} color={tones.primary.text} />
-      {uri !== null && (
+      {uri !== null && settled && (
         // No disk cache: it would keep pictures of a site after their account is erased.
         <Image
           source={{ uri }}

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { Capture, Live, ProjectGroup, Release } from '@sitecairn/capture-core';
 import type { CaptureState } from '@sitecairn/contracts';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
@@ -9,11 +9,21 @@ const REGROUP_MS = 150;
 
 type Subscribe = (onChange: () => void) => Release;
 
-const ignoreChanges: Subscribe = () => () => undefined;
-
 /** A hidden screen hears of no change, and catches up when it is shown again. */
 function useWhileShown<T>(subscribe: Subscribe, read: () => T): T {
-  return useSyncExternalStore(useIsFocused() ? subscribe : ignoreChanges, read);
+  // Not `useIsFocused`, which would redraw every row of two screens at each change of screen.
+  const navigation = useNavigation();
+  const whileShown = useCallback<Subscribe>(
+    (notify) => {
+      const releases = [
+        subscribe(() => navigation.isFocused() && notify()),
+        navigation.addListener('focus', notify),
+      ];
+      return () => releases.forEach((release) => release());
+    },
+    [navigation, subscribe],
+  );
+  return useSyncExternalStore(whileShown, read);
 }
 
 /** Zustand's `useStore`, for values that change too often to follow on a hidden screen. */

@@ -45,13 +45,16 @@ export const LibraryList = memo(function LibraryList({
 }: {
   filter: CaptureState | undefined;
 }) {
+  const { library } = useApp().account;
   const shelves = useArranged(
     useCallback((groups: ReadGroups) => shelvesOf(groups(filter)), [filter]),
   );
   return (
     <GroupedList<Shelf, string>
       groups={shelves}
+      subject={filter}
       keyOf={String}
+      lookOf={(id) => library.get(id)?.type}
       renderHeading={renderHeading}
       renderRow={renderRow}
     />

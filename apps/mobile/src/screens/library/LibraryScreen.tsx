@@ -49,7 +49,7 @@ export function LibraryScreen({ navigation, route }: TabProps<'Library'>): React
       >
         {!loaded && <Loading label={t('library.loading')} />}
         {hasAny && <StateFilters filter={filter} onChange={setFilter} />}
-        {hasMatches && <LibraryList key={filter ?? 'all'} filter={filter} />}
+        {hasMatches && <LibraryList filter={filter} />}
         {loaded && !hasMatches && (
           <ScrollView contentContainerStyle={[padding, styles.empty]}>
             {hasAny && filter ? (

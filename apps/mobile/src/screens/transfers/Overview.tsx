@@ -87,35 +87,16 @@ export function Overview(): ReactNode {
 function Summary(): ReactNode {
   const { t } = useTranslation();
   const attempt = useAttempt();
-  const { account, core, format } = useApp();
-  const { library, settings, transfers } = account;
+  const { account, core } = useApp();
+  const { settings } = account;
   const link = useStore(core.connection, ({ online, wifi }) =>
     !online ? 'offline' : wifi ? 'wifi' : 'mobileData',
   );
   const paused = useStore(settings, (values) => values.paused);
-  const speed = useShown(transfers, (status) => status.bytesPerSecond);
-  const { outgoingCount, outgoingBytes } = useShown(library.summary, (figures) => figures);
-  const figures = [
-    ['files', String(outgoingCount)],
-    ['bytes', format.bytes(outgoingBytes)],
-    [
-      'speed',
-      speed > 0 ? t('formats.perSecond', { amount: format.bytes(speed) }) : t('transfers.noSpeed'),
-    ],
-  ] as const;
 
   return (
     <Card role="group" aria-label={t('transfers.summary')}>
-      <View style={styles.figures}>
-        {figures.map(([name, value]) => (
-          <View key={name} accessible style={styles.figure}>
-            <Text variant="caption" muted>
-              {t(`transfers.figure.${name}`)}
-            </Text>
-            <Text variant="header">{value}</Text>
-          </View>
-        ))}
-      </View>
+      <Figures />
       <View style={[layout.spread, styles.footer]}>
         <View style={layout.tightRow}>
           <Icon
@@ -133,6 +114,35 @@ function Summary(): ReactNode {
         />
       </View>
     </Card>
+  );
+}
+
+function Figures(): ReactNode {
+  const { t } = useTranslation();
+  const { account, format } = useApp();
+  const { library, transfers } = account;
+  const speed = useShown(transfers, (status) => status.bytesPerSecond);
+  const { outgoingCount, outgoingBytes } = useShown(library.summary, (figures) => figures);
+  const figures = [
+    ['files', String(outgoingCount)],
+    ['bytes', format.bytes(outgoingBytes)],
+    [
+      'speed',
+      speed > 0 ? t('formats.perSecond', { amount: format.bytes(speed) }) : t('transfers.noSpeed'),
+    ],
+  ] as const;
+
+  return (
+    <View style={styles.figures}>
+      {figures.map(([name, value]) => (
+        <View key={name} accessible style={styles.figure}>
+          <Text variant="caption" muted>
+            {t(`transfers.figure.${name}`)}
+          </Text>
+          <Text variant="header">{value}</Text>
+        </View>
+      ))}
+    </View>
   );
 }
 
