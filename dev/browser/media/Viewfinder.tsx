@@ -4,7 +4,8 @@ import { lens, openLens, project } from './lens';
 
 const ABILITIES: CameraAbilities = { hasTorch: true, canFlip: true, minZoom: 1, maxZoom: 5 };
 
-export function Viewfinder({
+/** Works the lens as the viewfinder does, and draws nothing. */
+export function BlankViewfinder({
   mode,
   active,
   facing,
@@ -12,25 +13,33 @@ export function Viewfinder({
   zoom,
   withSound,
   onReady,
-}: ViewfinderProps): ReactElement {
-  const canvas = useRef<HTMLCanvasElement>(null);
+}: ViewfinderProps): null {
   const reportReady = useEffectEvent(() => onReady(ABILITIES));
 
   useEffect(() => lens.setState({ torch, zoom, withSound }), [torch, zoom, withSound]);
   useEffect(() => (active ? openLens(facing) : undefined), [active, facing]);
-  useEffect(() => (active && canvas.current ? project(canvas.current) : undefined), [active]);
   useEffect(() => {
     if (!active) return;
     // A real camera is never ready within the render that configures it.
     const timer = setTimeout(() => reportReady());
     return () => clearTimeout(timer);
   }, [active, facing, mode]);
+  return null;
+}
+
+export function Viewfinder(props: ViewfinderProps): ReactElement {
+  const { active } = props;
+  const canvas = useRef<HTMLCanvasElement>(null);
+  useEffect(() => (active && canvas.current ? project(canvas.current) : undefined), [active]);
 
   return (
-    <canvas
-      ref={canvas}
-      aria-hidden
-      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' }}
-    />
+    <>
+      <BlankViewfinder {...props} />
+      <canvas
+        ref={canvas}
+        aria-hidden
+        style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' }}
+      />
+    </>
   );
 }

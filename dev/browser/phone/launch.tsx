@@ -1,5 +1,5 @@
 import { type Core, createCore, failureCodeOf, type Ports } from '@sitecairn/capture-core';
-import { App } from '@sitecairn/mobile';
+import { App, type Services } from '@sitecairn/mobile';
 import { addLargeVideo } from '../media/large-video';
 import { root } from '../root';
 import { watchConditions } from '../world/conditions';
@@ -53,7 +53,10 @@ async function addLargeVideoFor(core: Core): Promise<string> {
   }
 }
 
-export async function launchPhone(otherPorts: Partial<Ports> = {}): Promise<Core> {
+export async function launchPhone(
+  otherPorts: Partial<Ports> = {},
+  otherServices: Partial<Services> = {},
+): Promise<Core> {
   await waitOnHomeScreen();
   await becomeOnlyApp();
 
@@ -66,7 +69,7 @@ export async function launchPhone(otherPorts: Partial<Ports> = {}): Promise<Core
 
   root.render(
     <>
-      <App core={core} services={services} />
+      <App core={core} services={{ ...services, ...otherServices }} />
       <SystemSettings />
     </>,
   );

@@ -14,6 +14,8 @@ interface OpenOptions {
   serverUrl?: string;
   /** Records only when `recordFaster` is called. */
   fastMicrophone?: boolean;
+  /** Leaves out the painting of a site, which a phone does not pay for. */
+  blankViewfinder?: boolean;
 }
 
 export type Phone = ReturnType<typeof createPhone>;
@@ -56,7 +58,13 @@ export function createPhone(page: Page, api: TestApi, account: TestAccount) {
     set,
     relaunch,
     async open(options: OpenOptions = {}) {
-      const { signedIn = true, project, conditions = {}, fastMicrophone } = options;
+      const {
+        signedIn = true,
+        project,
+        conditions = {},
+        fastMicrophone,
+        blankViewfinder,
+      } = options;
       const { token, user } = account;
       const pageUrl = process.env.PAGE_URL!;
       serverUrl = options.serverUrl ?? api.url;
@@ -72,7 +80,8 @@ export function createPhone(page: Page, api: TestApi, account: TestAccount) {
         };
         await evaluate(({ seedSignIn }, signIn) => seedSignIn(signIn), saved);
       }
-      await page.goto(fastMicrophone ? `${pageUrl}?fast-microphone` : pageUrl);
+      const flags = [fastMicrophone && 'fast-microphone', blankViewfinder && 'blank-viewfinder'];
+      await page.goto(`${pageUrl}?${flags.filter(Boolean).join('&')}`);
       await launched();
     },
     incomingCall: () => signal('incomingCall'),

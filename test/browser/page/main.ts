@@ -2,6 +2,7 @@ import type { Core } from '@sitecairn/capture-core';
 import { appFiles } from '@sitecairn/dev/browser/files/volumes';
 import { addLargeVideo } from '@sitecairn/dev/browser/media/large-video';
 import { listPhotoLibrary } from '@sitecairn/dev/browser/media/photo-library';
+import { BlankViewfinder } from '@sitecairn/dev/browser/media/Viewfinder';
 import { launchPhone } from '@sitecairn/dev/browser/phone/launch';
 import { ports, services } from '@sitecairn/dev/browser/phone/stand-ins';
 import '@sitecairn/dev/browser/theme';
@@ -29,10 +30,13 @@ function account() {
 }
 
 async function launch() {
-  core = await launchPhone({
-    microphone: observed(options.has('fast-microphone') ? fastMicrophone : ports.microphone),
-    camera: { ...ports.camera, video: observed(ports.camera.video) },
-  });
+  core = await launchPhone(
+    {
+      microphone: observed(options.has('fast-microphone') ? fastMicrophone : ports.microphone),
+      camera: { ...ports.camera, video: observed(ports.camera.video) },
+    },
+    options.has('blank-viewfinder') ? { Viewfinder: BlankViewfinder } : {},
+  );
   if (core.session.getState().status === 'signed_in') await account().launched;
 }
 
