@@ -5,7 +5,7 @@ import {
   openCapture,
   openTab,
   signIn,
-  takePhoto,
+  startRecording,
   toggle,
 } from '../browser/harness/steps';
 import { inspect } from './inspect';
@@ -39,14 +39,16 @@ test('an ended sign-in says so, keeps the address, and loses no capture', async 
   account,
 }) => {
   await phone.open();
-  await takePhoto(page);
+  await startRecording(page, 'Audio');
+  await phone.untilRecorded();
   await account.client.signOut();
   await phone.revisit();
   await expectShown(page, 'Your sign-in has ended');
+  await expectShown(page, 'recording was stopped and saved');
   await expect(page.getByRole('textbox')).toHaveValue('surveyor@example.com');
   await inspect(page, 'sign-in-ended');
   await signIn(page, 'surveyor@example.com', () => api.latestCode('surveyor@example.com'));
-  await openCapture(page, 'Photo', 'Held');
+  await openCapture(page, 'Audio', 'Held');
 });
 
 test('a cancelled, failed or pending purchase each says so, and a late approval subscribes', async ({
@@ -103,6 +105,39 @@ test('the assistant understands each suggestion, and says when used-up credits r
   await button(page, 'Ask').click();
   await expect(page.getByRole('alert')).toContainText(/They return .* at \d/);
   await expect(page.getByRole('textbox')).toHaveValue('What expires soon?');
+});
+
+test('Add to my calendar opens a working feed, or copies its link if no app takes it', async ({
+  page,
+  phone,
+  api,
+  account,
+}) => {
+  await api.subscribe(account);
+  await phone.open();
+  await page.evaluate(() => {
+    const { dataset } = document.body;
+    navigator.clipboard.writeText = async (text) => void (dataset.copied = text);
+    window.open = (url) => {
+      if (dataset.opened) throw new Error('No app opens this link.');
+      dataset.opened = String(url);
+      return null;
+    };
+  });
+  await openTab(page, 'Settings');
+  await expectShown(page, 'Assistant off · Calendar off');
+  await button(page, 'Assistant & calendar').click();
+  await toggle(page, 'Calendar').click();
+  await button(page, 'Open calendar').click();
+
+  const body = page.locator('body');
+  await button(page, 'Add to my calendar').click();
+  await expect(body).toHaveAttribute('data-opened', /^webcal:/);
+  await button(page, 'Add to my calendar').click();
+  await expectShown(page, 'Link copied');
+  const link = (await body.getAttribute('data-copied'))!;
+  await expect(body).toHaveAttribute('data-opened', link.replace('http:', 'webcal:'));
+  expect(await (await fetch(link)).text()).toMatch(/^BEGIN:VCALENDAR/);
 });
 
 test('deleting the last copy from the cloud warns that it is the last', async ({

@@ -7,9 +7,10 @@ import {
   startRecording,
   stopRecording,
   takePhoto,
+  toggle,
 } from '../browser/harness/steps';
 import { inspect } from './inspect';
-import { expectShown } from './situations';
+import { confirm, DELIVERED, expectShown } from './situations';
 
 test('twenty quick presses give twenty captures, even if the user leaves at once', async ({
   page,
@@ -39,6 +40,67 @@ test('a photo that a full phone cannot store is reported, not confirmed', async 
   await expect(page.getByRole('status')).toHaveText(/not captured, because this phone is full/);
   await inspect(page, 'capture-full');
   expect(await phone.captures()).toEqual([]);
+});
+
+test('a nearly full phone offers to delete what was delivered, and only that', async ({
+  page,
+  phone,
+  projects: [project],
+}) => {
+  await phone.open({ conditions: { airplaneMode: true } });
+  const [deliveredId] = await phone.seed({ project, ...DELIVERED }, { project });
+  await phone.evaluate(({ account, ports }, id) => {
+    ports.files.freeBytes = async () =>
+      (account().library.get(id)?.localFile === 'present' ? 10 : 300) * 1024 ** 2;
+  }, deliveredId);
+  await phone.revisit();
+  await expectShown(page, 'This phone is full');
+  await inspect(page, 'capture-free-up');
+
+  await button(page, /^Free up \d/).click();
+  await confirm(page, 'Delete');
+  await expectShown(page, /KB freed/);
+  await phone.revisit();
+  await expectShown(page, /300\sMB left. Delete other apps/);
+  const deleted = (await phone.captures()).filter(({ localFile }) => localFile === 'deleted');
+  expect(deleted).toMatchObject([{ id: deliveredId }]);
+  await button(page, 'Dismiss').click();
+  await expect(page.getByText('Space is running low')).toBeHidden();
+});
+
+test('torch, zoom and flip reach the camera, and a flip resets the other two', async ({
+  page,
+  phone,
+}) => {
+  await phone.open();
+  await expect(button(page, 'Take photo')).toBeEnabled();
+  const picture = () =>
+    page.locator('canvas').evaluate((canvas: HTMLCanvasElement) => {
+      const small = new OffscreenCanvas(8, 8).getContext('2d')!;
+      small.imageSmoothingQuality = 'high';
+      small.drawImage(canvas, 0, 0, 8, 8);
+      return [...small.getImageData(0, 0, 8, 8).data];
+    });
+  // The painted scene sways a little by itself.
+  const differsFrom = async (earlier: number[]) =>
+    (await picture()).reduce((sum, value, at) => sum + Math.abs(value - earlier[at]), 0) >
+    6 * earlier.length;
+
+  const atStart = await picture();
+  for (const control of [
+    toggle(page, 'Torch'),
+    button(page, 'Zoom, 1×'),
+    button(page, 'Flip camera'),
+  ]) {
+    const before = await picture();
+    await control.click();
+    await expect.poll(() => differsFrom(before)).toBe(true);
+  }
+  expect(await differsFrom(atStart)).toBe(true);
+  await button(page, 'Flip camera').click();
+  await expect.poll(() => differsFrom(atStart)).toBe(false);
+  await expect(toggle(page, 'Torch')).not.toBeChecked();
+  await takePhoto(page);
 });
 
 test('a denied camera shows a banner that opens the settings and clears on return', async ({

@@ -103,6 +103,18 @@ test('Verify shows Mismatch once one byte of the file has changed', async ({ pag
   await expectVerdict(page, 'Mismatch');
 });
 
+test('a held capture that has a backup or no file is not called the only copy', async ({
+  page,
+  phone,
+}) => {
+  await phone.seed({ backupState: 'stored' }, { type: 'audio', localFile: 'missing' });
+  for (const kind of ['Photo', 'Audio'] as const) {
+    await openCapture(page, kind);
+    await expect(group(page, 'State')).toContainText('Not filed to a project');
+    await goBack(page);
+  }
+});
+
 test('a photo opens full screen and zooms', async ({ page, phone }) => {
   await phone.seed({});
   await openCapture(page, 'Photo');

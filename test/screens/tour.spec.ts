@@ -166,12 +166,14 @@ test.describe('with captures in every state', () => {
   test('transfers and settings', async ({ page }) => {
     await openTab(page, 'Transfers');
     await expectShown(page, 'Waiting for connection');
+    await expect(libraryRow(page, 'Photo', 'Failed')).toContainText('when you are back online');
     await inspect(page, 'transfers-offline');
     await inspect(page, 'transfers-end', libraryRow(page, 'Video', 'Staged'));
     await libraryRow(page, 'Video').click();
     await inspect(page, 'detail-video');
     await goBack(page);
     await libraryRow(page, 'Audio', 'expired').click();
+    await expectShown(page, 'The original is still on this phone');
     await inspect(page, 'detail-failed');
     await goBack(page);
 
@@ -244,7 +246,9 @@ test('cloud files', async ({ page, phone, projects, api, account }) => {
   await takePhoto(page);
   await expectShown(page, 'Cloud storage full');
 
-  await openFromSettings(page, 'Cloud files');
+  await inspect(page, 'capture-storage-full');
+  await openTab(page, 'Settings');
+  await button(page, 'Manage backups').click();
   await expectShown(page, '3 files');
   await inspect(page, 'cloud');
   await page.getByRole('button').filter({ hasText: '3 files' }).click();

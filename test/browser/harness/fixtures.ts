@@ -21,7 +21,7 @@ interface Fixtures {
   pageErrors: string[];
 }
 
-/** Chromium logs each cut or refused request, and react-native-web each use of Android's back button. */
+/** Chromium logs each cut or refused request, and react-native-web each time that react-native-modal listens for Android's back button. */
 const NOT_THE_APPS = /^(Failed to load resource|BackHandler is not supported on web)/;
 
 export function collectErrors(context: BrowserContext, errors: string[]) {

@@ -29,7 +29,8 @@ export function createFormat(
   uses24HourClock: boolean,
 ): Format {
   const hours = uses24HourClock ? 'clock24' : 'clock12';
-  const here = (at: string | number): Moment => moment(at).utcOffset(clock.utcOffsetMinutes());
+  const here = (at: string | number): Moment =>
+    moment.utc(new Date(at)).utcOffset(clock.utcOffsetMinutes());
   const offsetHere = (): string => here(clock.now()).format('Z');
   const daysAgo = (day: string): number =>
     moment.utc(here(clock.now()).format(ISO_DAY)).diff(moment.utc(day), 'days');

@@ -7,7 +7,7 @@ import { NoticeBanner } from './NoticeBanner';
 import { WatchPrompt } from './WatchPrompt';
 
 /** What happened by itself and needs the user's eye. Earlier notices show as later ones are dismissed. */
-export function Bulletins(): ReactNode {
+export function Bulletins({ overCamera = false }: { overCamera?: boolean }): ReactNode {
   const { notices, watchPrompt } = useApp().account;
   const notice = useShown(notices, (all) => all[all.length - 1]);
   const watchWaits = useShown(watchPrompt, ({ captureIds }) => captureIds.length > 0);
@@ -15,7 +15,7 @@ export function Bulletins(): ReactNode {
   return (
     <View style={styles.stack}>
       {watchWaits && <WatchPrompt />}
-      {notice && <NoticeBanner notice={notice} />}
+      {notice && <NoticeBanner notice={notice} brief={overCamera} />}
     </View>
   );
 }

@@ -23,7 +23,13 @@ function bodyOf(t: TFunction, notice: Notice): string {
   }
 }
 
-export function NoticeBanner({ notice }: { notice: Notice }): ReactNode {
+interface Props {
+  notice: Notice;
+  /** Leaves out the button, to hide less of what is behind. */
+  brief: boolean;
+}
+
+export function NoticeBanner({ notice, brief }: Props): ReactNode {
   const { t } = useTranslation();
   const { library, notices } = useApp().account;
   const title =
@@ -38,7 +44,7 @@ export function NoticeBanner({ notice }: { notice: Notice }): ReactNode {
       body={bodyOf(t, notice)}
       onDismiss={() => notices.dismiss(notice.kind)}
     >
-      <NextStep kind={notice.kind} />
+      {!brief && <NextStep kind={notice.kind} />}
     </Banner>
   );
 }

@@ -80,7 +80,7 @@ export function CaptureScreen({ inSight }: { inSight: boolean }): ReactNode {
         alwaysBounceVertical={false}
       >
         {/* The watch prompt leads away from the camera, so it waits for the end of a video. */}
-        {!filming && <Bulletins />}
+        {!filming && <Bulletins overCamera />}
         <CaptureWarnings
           mode={mode}
           denied={access.denied}
