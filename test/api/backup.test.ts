@@ -275,3 +275,15 @@ test('a thumbnail is a JPEG of at most 64 KiB, and goes with its backup', async 
   await refused(put(JPEG), 'not_found');
   expect(await api.query('table thumbnails')).toEqual([]);
 });
+
+test('a deletion that arrives late spares a backup that was made again', async () => {
+  const shot = await stagedAndStored();
+  const { version } = await fileOf(shot);
+  await owner.client.deleteBackup(shot.record.captureId, version);
+  await refused(fileOf(shot), 'not_found');
+  await backUp(shot);
+
+  await owner.client.deleteBackup(shot.record.captureId, version);
+
+  expect(await previewDigest(shot)).toBe(shot.record.sha256);
+});

@@ -64,7 +64,7 @@ export interface ApiClient {
   listCloudFolders(): Promise<wire.CloudFolder[]>;
   listCloudFiles(query: CloudFileQuery): Promise<wire.CloudFilePage>;
   getCloudFile(captureId: string): Promise<wire.CloudFile>;
-  deleteBackup(captureId: string, call?: CallOptions): Promise<void>;
+  deleteBackup(captureId: string, version?: string): Promise<void>;
 
   verifySubscription(receipt: wire.StoreReceipt): Promise<wire.User>;
   askAssistant(request: wire.AssistantRequest): Promise<wire.AssistantReply>;
@@ -143,7 +143,8 @@ export function createApiClient(options: ConnectionOptions): ApiClient {
       (await json(wire.cloudFolderListSchema, { url: '/backup/folders' })).folders,
     listCloudFiles: (params) => json(wire.cloudFilePageSchema, { url: '/backup', params }),
     getCloudFile: (captureId) => json(wire.cloudFileSchema, { url: `/backup/${captureId}` }),
-    deleteBackup: (captureId, call) => empty({ ...remove(`/backup/${captureId}`), ...call }),
+    deleteBackup: (captureId, version) =>
+      empty({ ...remove(`/backup/${captureId}`), params: { version } }),
 
     verifySubscription: (receipt) => json(wire.userSchema, post('/subscription/verify', receipt)),
     askAssistant: (request) =>

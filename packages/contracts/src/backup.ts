@@ -13,6 +13,7 @@ export type BackupReply = z.infer<typeof backupReplySchema>;
 export const cloudFileSchema = z
   .object({
     capture: captureRecordSchema,
+    version: idSchema.meta({ description: 'Pass it when deleting, to spare a newer backup.' }),
     delivered: z.boolean().meta({ description: 'A computer has confirmed its own copy.' }),
     previewUrl: z.string(),
     thumbnailUrl: z.string().nullable(),

@@ -1,4 +1,4 @@
-import type { CloudFileQuery } from '@sitecairn/api-client';
+import { type CloudFileQuery, isRefusal } from '@sitecairn/api-client';
 import type { CloudFile, CloudFilePage, CloudFolder, User } from '@sitecairn/contracts';
 import type { AccountParts } from '../account/parts';
 import type { SettingValues } from '../account/settings';
@@ -35,7 +35,11 @@ export function createCloudFiles({ api, library, profile, scope }: AccountParts)
     isLastCopy: ({ capture, delivered }) =>
       !delivered && library.get(capture.captureId)?.localFile !== 'present',
     async remove(captureId) {
-      await api.deleteBackup(captureId);
+      try {
+        await api.deleteBackup(captureId, (await api.getCloudFile(captureId)).version);
+      } catch (error) {
+        if (!isRefusal(error, 'not_found')) throw error;
+      }
       scope.run(profile.refresh);
       if (library.get(captureId))
         await library.apply(captureId, { type: 'backup_changed', backupState: 'declined' });

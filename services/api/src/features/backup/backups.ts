@@ -83,11 +83,25 @@ export function releaseReservation(
   });
 }
 
-export function deleteBackup(storage: Storage, ownerId: string, captureId: string): Promise<void> {
+/** Changes when a backup is deleted and made again. */
+export function backupVersion({ backupUploadId, uploadId }: Capture): string {
+  return backupUploadId ?? uploadId;
+}
+
+/** With a `version`, a request that was held up on its way cannot delete a newer backup. */
+export function deleteBackup(
+  storage: Storage,
+  ownerId: string,
+  captureId: string,
+  version: string | undefined,
+): Promise<void> {
   return withLedger(storage, ownerId, async (ledger) => {
     const capture = await requireCapture(ledger, captureId);
-    if (!backupClaims(capture)) return;
-    await ledger.change(capture, { backup: capture.backup === 'stored' ? 'deleted' : 'none' });
+    if (!backupClaims(capture) || (version && version !== backupVersion(capture))) return;
+    await ledger.change(capture, {
+      backup: capture.backup === 'stored' ? 'deleted' : 'none',
+      backupUploadId: null,
+    });
   });
 }
 

@@ -12,6 +12,7 @@ import { Refusal } from '../../refusal';
 import type { Services } from '../../services';
 import { recordView } from '../captures/views';
 import { requireOwnProject } from '../projects/projects';
+import { backupVersion } from './backups';
 import { previewUrl } from './previews';
 
 const PAGE_SIZE = 100;
@@ -43,6 +44,7 @@ async function selectFiles(services: Services, where: SQL | undefined): Promise<
     .limit(PAGE_SIZE + 1);
   return rows.map(({ capture, thumbnail }) => ({
     capture: recordView(capture),
+    version: backupVersion(capture),
     delivered: capture.delivery === 'delivered',
     previewUrl: previewUrl(services, capture, 'original'),
     thumbnailUrl: thumbnail && previewUrl(services, capture, 'thumbnail'),

@@ -137,20 +137,32 @@ export function backupRoutes(app: App, services: Services): void {
     },
   );
 
-  for (const [path, summary, remove] of [
-    ['/backup/{captureId}', 'Delete a backup', deleteBackup],
-    [
-      '/backup/{captureId}/reservation',
-      'Give back the space of a pending backup',
-      releaseReservation,
-    ],
-  ] as const) {
-    app.openapi(
-      createRoute({ method: 'delete', path, summary, request: { params }, responses: emptyReply }),
-      async (c) => {
-        await remove(services, c.var.account.id, c.req.valid('param').captureId);
-        return c.body(null, 204);
-      },
-    );
-  }
+  app.openapi(
+    createRoute({
+      method: 'delete',
+      path: '/backup/{captureId}',
+      summary: 'Delete a backup, or only the given version of it',
+      request: { params, query: z.object({ version: idSchema.optional() }) },
+      responses: emptyReply,
+    }),
+    async (c) => {
+      const { captureId } = c.req.valid('param');
+      await deleteBackup(services, c.var.account.id, captureId, c.req.valid('query').version);
+      return c.body(null, 204);
+    },
+  );
+
+  app.openapi(
+    createRoute({
+      method: 'delete',
+      path: '/backup/{captureId}/reservation',
+      summary: 'Give back the space of a pending backup',
+      request: { params },
+      responses: emptyReply,
+    }),
+    async (c) => {
+      await releaseReservation(services, c.var.account.id, c.req.valid('param').captureId);
+      return c.body(null, 204);
+    },
+  );
 }
