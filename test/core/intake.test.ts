@@ -121,6 +121,21 @@ describe('a recording', () => {
     },
   );
 
+  test('is flushed while it runs', async ({ phone }) => {
+    const { flush } = phone.ports.files;
+    const flushed: string[] = [];
+    phone.ports.files.flush = (path) =>
+      flush(path).then(() => void flushed.push(join(phone.root, path)));
+    await phone.launch();
+    await phone.account.intake.startRecording('video');
+    await phone.video.feed(sample('fragmented.mp4'));
+
+    phone.clock.advance(1000);
+
+    await expect.poll(() => flushed).toContain(phone.video.file());
+    expect(phone.account.intake.getState().recording).not.toBeNull();
+  });
+
   test('stops and is saved before it fills the phone', async ({ phone }) => {
     await phone.account.intake.startRecording('audio');
     await phone.microphone.feed(tone);

@@ -14,7 +14,7 @@ export interface GuardedRecording {
   readonly ended: Promise<CaptureEnd>;
 }
 
-/** Stops a recording before it fills the phone or outgrows what the server accepts. */
+/** Keeps a recording flushed, and stops it before it fills the phone or outgrows the size limit. */
 export function guardRecording(
   { clock, diskSpace, files, reportError }: Phone,
   recording: Recording,
@@ -33,6 +33,8 @@ export function guardRecording(
     const [space, file] = await Promise.all([diskSpace.check(), files.stat(path)]);
     if (space.level === 'full') stop('disk_full');
     else if (file && file.sizeBytes > MAX_CAPTURE_BYTES - SIZE_MARGIN_BYTES) stop('size_limit');
+    // The camera never flushes, and the system may hold its writes for half a minute.
+    else if (file && !over.signal.aborted) await files.flush(path);
   }
 
   async function watchLimits(): Promise<void> {
