@@ -147,7 +147,9 @@ test('Free up space over mixed states removes only delivered files', async ({
       code: 'only_copy',
     });
   }
+  phone.ports.files.freeBytes = async () => 2 ** 32;
   expect(await actions.freeUpSpace()).toBe(delivered.sizeBytes);
+  await expect.poll(() => phone.core.space.getState().freeBytes).toBe(2 ** 32);
 
   expect(
     [delivered, staged, queued, held].map((capture) => existsSync(phone.fileOf(capture))),

@@ -32,6 +32,7 @@ export async function verifyFile(files: FileStore, capture: Capture): Promise<Ve
 
 export function createLibraryActions({
   api,
+  diskSpace,
   files,
   library,
   projects,
@@ -64,6 +65,7 @@ export function createLibraryActions({
       });
     }
     if ((await removeFile(capture)) === 0) throw new CoreError('only_copy');
+    scope.run(diskSpace.check);
   }
 
   async function refile(ids: readonly string[], projectId: string): Promise<RefileResult> {
@@ -81,6 +83,7 @@ export function createLibraryActions({
 
   async function freeUpSpace(): Promise<number> {
     const sizes = await mapInBatches(library.list().filter(isFreeable), removeFile);
+    scope.run(diskSpace.check);
     return sizes.reduce((sum, size) => sum + size, 0);
   }
 
