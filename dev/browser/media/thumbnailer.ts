@@ -26,11 +26,16 @@ export const thumbnailer: Thumbnailer = {
     const file = await appFiles.open(source);
     const picture = await (type === 'video' ? firstFrameOf(file) : createImageBitmap(file));
     const scale = LONG_SIDE / Math.max(picture.width, picture.height);
-    const canvas = new OffscreenCanvas(picture.width * scale, picture.height * scale);
+    const canvas = Object.assign(document.createElement('canvas'), {
+      width: picture.width * scale,
+      height: picture.height * scale,
+    });
     const surface = canvas.getContext('2d')!;
     surface.imageSmoothingQuality = 'high';
     surface.drawImage(picture, 0, 0, canvas.width, canvas.height);
     picture.close();
-    await appFiles.write(target, await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.75 }));
+    // Chromium encodes a blob only in idle time, so thumbnails would fall far behind on a busy page.
+    const jpeg = await fetch(canvas.toDataURL('image/jpeg', 0.75));
+    await appFiles.write(target, await jpeg.blob());
   },
 };

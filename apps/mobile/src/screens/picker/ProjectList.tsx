@@ -2,7 +2,7 @@ import { TEMPORARY_PROJECT_ID } from '@sitecairn/capture-core';
 import { foldForSearch } from '@sitecairn/contracts';
 import { spacing } from '@sitecairn/design-tokens';
 import { useQuery } from '@tanstack/react-query';
-import { type ComponentProps, type ReactNode, useMemo } from 'react';
+import { type ComponentProps, memo, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -27,7 +27,12 @@ interface Props {
 
 type Look = Pick<ComponentProps<typeof ActionRow>, 'icon' | 'tone' | 'title' | 'caption'>;
 
-export function ProjectList({ search, currentId, busyId, onChoose }: Props): ReactNode {
+export const ProjectList = memo(function ProjectList({
+  search,
+  currentId,
+  busyId,
+  onChoose,
+}: Props) {
   const { t } = useTranslation();
   const { account, format } = useApp();
   const padding = useContentPadding();
@@ -110,7 +115,7 @@ export function ProjectList({ search, currentId, busyId, onChoose }: Props): Rea
       )}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { gap: spacing.wideGap, paddingTop: spacing.wideGap },

@@ -2,7 +2,7 @@ import type { RefileResult } from '@sitecairn/capture-core';
 import { spacing } from '@sitecairn/design-tokens';
 import { useMutation } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { TextField } from '../../components/TextField';
@@ -28,6 +28,8 @@ export function ProjectPickerScreen({
   const { actions, library, settings } = account;
   const refile = route.params?.refile;
   const [search, setSearch] = useState('');
+  // A typed letter shows at once, and a long list follows.
+  const listedSearch = useDeferredValue(search);
   const [currentId] = useState(() => {
     if (!refile) return settings.getState().activeProjectId;
     const [only, ...others] = new Set(refile.map((id) => library.get(id)?.projectId));
@@ -38,7 +40,7 @@ export function ProjectPickerScreen({
     if (navigation.isFocused()) navigation.goBack();
   }, [navigation]);
 
-  const choose = useMutation({
+  const { isPending, mutate, variables } = useMutation({
     async mutationFn(projectId: string) {
       if (!refile) return settings.setActiveProject(projectId);
       const result = await actions.refile(refile, projectId);
@@ -49,6 +51,13 @@ export function ProjectPickerScreen({
     onMutate: () => Keyboard.dismiss(),
     onSuccess: close,
   });
+
+  const choose = useCallback(
+    (projectId: string) => {
+      if (!isPending) mutate(projectId);
+    },
+    [isPending, mutate],
+  );
 
   return (
     <Sheet title={t(refile ? 'picker.refileTitle' : 'picker.title')} onClose={close}>
@@ -65,12 +74,10 @@ export function ProjectPickerScreen({
         />
       </View>
       <ProjectList
-        search={search}
+        search={listedSearch}
         currentId={currentId}
-        busyId={choose.isPending ? choose.variables : undefined}
-        onChoose={(projectId) => {
-          if (!choose.isPending) choose.mutate(projectId);
-        }}
+        busyId={isPending ? variables : undefined}
+        onChoose={choose}
       />
     </Sheet>
   );
