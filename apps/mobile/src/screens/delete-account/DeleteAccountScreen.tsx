@@ -54,7 +54,6 @@ export function DeleteAccountScreen(): ReactNode {
   const renderRow = useCallback(
     (capture: Capture) => (
       <UndeliveredRow
-        key={capture.id}
         capture={capture}
         shared={shared.has(capture.id)}
         onShared={(done) => setShared((ids) => new Set(ids).add(done))}

@@ -31,7 +31,8 @@ export function UndeliveredRow({ capture, shared, onShared }: Props): ReactNode 
   const share = useShare(onShared);
   const place = joinFacts(format.day(dayOf(capture.capturedAt)), useProjectName(capture));
   const atRest = shared ? 'shared' : canShare(capture) ? 'share' : 'gone';
-  const status = share.isPending ? 'sharing' : atRest;
+  // The list reuses this row for other captures.
+  const status = share.isPending && share.variables.captureId === capture.id ? 'sharing' : atRest;
   const label = t(`deleteAccount.row.${status}`);
 
   return (
