@@ -112,7 +112,25 @@ test('a held capture that has a backup or no file is not called the only copy', 
     await openCapture(page, kind);
     await expect(group(page, 'State')).toContainText('Not filed to a project');
     await goBack(page);
+    await expect(libraryRow(page, kind)).not.toContainText('Only on this phone');
   }
+});
+
+test('a long project folds away, to reach the one under it', async ({
+  page,
+  phone,
+  projects: [project],
+}) => {
+  await phone.seed({ count: 20, everyMs: 1 }, { project, count: 9, type: 'audio', ageMs: DAY_MS });
+  await openTab(page, 'Library');
+  const fold = button(page, 'Captures of Temporary project');
+  await fold.click();
+  await expect(fold).toHaveAttribute('aria-expanded', 'false');
+  await expect(heading(page, project.name)).toBeInViewport();
+  await inspect(page, 'library-folded');
+  await fold.click();
+  await expect(libraryRow(page, 'Photo').first()).toBeVisible();
+  await expect(heading(page, project.name)).not.toBeInViewport();
 });
 
 test('a photo opens full screen and zooms', async ({ page, phone }) => {

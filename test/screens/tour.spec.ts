@@ -229,6 +229,7 @@ test('uploading on a slow link', async ({ page, phone, projects: [project] }) =>
   await openTab(page, 'Transfers');
   await phone.set({ airplaneMode: false });
   await expectShown(page, /\d\sKB\/s/);
+  await expectShown(page, 'left at this speed');
   await inspect(page, 'transfers-uploading');
 });
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ProjectGroup, TEMPORARY_PROJECT_ID } from '@sitecairn/capture-core';
 import type { CaptureState } from '@sitecairn/contracts';
-import { sizes } from '@sitecairn/design-tokens';
-import { memo, type ReactElement, type ReactNode, useCallback } from 'react';
+import { colors, sizes } from '@sitecairn/design-tokens';
+import { memo, type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { SectionTitle } from '../../components/Card';
 import { type Group, GroupedList } from '../../components/GroupedList';
 import { layout } from '../../components/layout';
@@ -21,10 +21,13 @@ import { LibraryRow } from './LibraryRow';
 /** A project's heading, which has no rows of its own, or one of its days. */
 type Shelf = Group<string> & ({ project: ProjectGroup } | { day: string });
 
-function shelvesOf(projects: ProjectGroup[]): Shelf[] {
+/** A project of more captures than this can be folded, to reach the ones under it. */
+const SCREENFUL = 8;
+
+function shelvesOf(projects: ProjectGroup[], folded: Record<string, boolean>): Shelf[] {
   return projects.flatMap((project) => [
     { key: project.projectId, rows: [], project },
-    ...project.days.map(({ day, captureIds }) => ({
+    ...(folded[project.projectId] ? [] : project.days).map(({ day, captureIds }) => ({
       key: `${project.projectId} ${day}`,
       rows: captureIds,
       day,
@@ -33,12 +36,6 @@ function shelvesOf(projects: ProjectGroup[]): Shelf[] {
 }
 
 const renderRow = (id: string): ReactElement => <LibraryRow id={id} />;
-const renderHeading = (shelf: Shelf): ReactElement =>
-  'project' in shelf ? (
-    <ProjectShelf project={shelf.project} />
-  ) : (
-    <DayShelf day={shelf.day} ids={shelf.rows} />
-  );
 
 export const LibraryList = memo(function LibraryList({
   filter,
@@ -46,8 +43,22 @@ export const LibraryList = memo(function LibraryList({
   filter: CaptureState | undefined;
 }) {
   const { library } = useApp().account;
+  const [folded, setFolded] = useState<Record<string, boolean>>({});
   const shelves = useArranged(
-    useCallback((groups: ReadGroups) => shelvesOf(groups(filter)), [filter]),
+    useCallback((groups: ReadGroups) => shelvesOf(groups(filter), folded), [filter, folded]),
+  );
+  const renderHeading = useCallback(
+    (shelf: Shelf) =>
+      'project' in shelf ? (
+        <ProjectShelf
+          project={shelf.project}
+          folded={folded[shelf.key] ?? false}
+          onFold={() => setFolded({ ...folded, [shelf.key]: !folded[shelf.key] })}
+        />
+      ) : (
+        <DayShelf day={shelf.day} ids={shelf.rows} />
+      ),
+    [folded],
   );
   return (
     <GroupedList<Shelf, string>
@@ -61,14 +72,19 @@ export const LibraryList = memo(function LibraryList({
   );
 });
 
-function ProjectShelf({ project }: { project: ProjectGroup }): ReactNode {
+interface ProjectShelfProps {
+  project: ProjectGroup;
+  folded: boolean;
+  onFold(): void;
+}
+
+function ProjectShelf({ project, folded, onFold }: ProjectShelfProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = useProjectName(project);
   const selecting = useStore(useApp().selection, (selected) => selected !== null);
   return (
     <ProjectHeading filing={project} caption={t('common.captures', { count: project.count })}>
-      {selecting && <SelectAll name={name} ids={idsOf([project])} />}
       {!selecting && project.projectId === TEMPORARY_PROJECT_ID && (
         <Button
           kind="secondary"
@@ -76,6 +92,16 @@ function ProjectShelf({ project }: { project: ProjectGroup }): ReactNode {
           onPress={() => navigation.navigate('ProjectPicker', { refile: idsOf([project]) })}
         />
       )}
+      {(folded || project.count > SCREENFUL) && (
+        <IconButton
+          label={t('library.capturesOf', { name })}
+          aria-expanded={!folded}
+          icon={folded ? 'next' : 'expand'}
+          color={colors.secondary}
+          onPress={onFold}
+        />
+      )}
+      {selecting && <SelectAll name={name} ids={idsOf([project])} />}
     </ProjectHeading>
   );
 }

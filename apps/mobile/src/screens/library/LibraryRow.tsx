@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { StateBadge } from '../../components/Badge';
 import { MediaRow } from '../../components/MediaRow';
+import { isOnlyOnPhone } from '../../components/StateStory';
 import { Text } from '../../components/Text';
 import { Tick } from '../../components/Tick';
 import { useApp } from '../../hooks/useApp';
@@ -24,7 +25,7 @@ export const LibraryRow = memo(function LibraryRow({ id }: { id: string }) {
   const selecting = ticked !== undefined;
   const toggle = (): void => selection.toggle([id]);
   const warnings = joinFacts(
-    state === 'held' && t('states.held'),
+    isOnlyOnPhone(capture) && t('states.held'),
     expiresAt &&
       expiresSoon(capture, core.clock.now()) &&
       t('library.expires', { date: format.date(expiresAt) }),

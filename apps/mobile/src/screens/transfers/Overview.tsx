@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { colors, spacing } from '@sitecairn/design-tokens';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -122,7 +123,7 @@ function Figures(): ReactNode {
   const { account, format } = useApp();
   const { library, transfers } = account;
   const speed = useShown(transfers, (status) => status.bytesPerSecond);
-  const { outgoingCount, outgoingBytes } = useShown(library.summary, (figures) => figures);
+  const { byState, outgoingCount, outgoingBytes } = useShown(library.summary, (figures) => figures);
   const figures = [
     ['files', String(outgoingCount)],
     ['bytes', format.bytes(outgoingBytes)],
@@ -142,13 +143,27 @@ function Figures(): ReactNode {
           <Text variant="header">{value}</Text>
         </View>
       ))}
+      {byState.uploading > 0 && (
+        <Text variant="caption" muted style={styles.timeLeft}>
+          {speed > 0 ? timeLeft(t, outgoingBytes / speed) : t('transfers.timeLeft.unknown')}
+        </Text>
+      )}
     </View>
   );
+}
+
+function timeLeft(t: TFunction, seconds: number): string {
+  if (seconds < 60) return t('transfers.timeLeft.short');
+  const minutes = Math.round(seconds / 60);
+  return minutes < 90
+    ? t('transfers.timeLeft.minutes', { minutes })
+    : t('transfers.timeLeft.hours', { hours: Math.round(minutes / 60) });
 }
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
   figure: { flexGrow: 1, minWidth: '28%' },
+  timeLeft: { width: '100%' },
   footer: {
     paddingTop: spacing.wideGap,
     borderTopWidth: StyleSheet.hairlineWidth,
