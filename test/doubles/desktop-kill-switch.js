@@ -27,12 +27,11 @@ after(fs.promises, 'rename', ([, path]) => step('rename', path));
 after(fs.promises, 'open', ([path, flags], file) => {
   after(file, 'sync', () => step('flush', path));
   after(file, 'appendFile', ([text]) => text && step('append', path));
+  after(file, 'read', (_args, { bytesRead }) => bytesRead === 0 && step('read', path));
   if (flags === 'w') step('create', path);
 });
 
-const { createReadStream, fsync } = fs;
-fs.createReadStream = (path, options) =>
-  createReadStream(path, options).on('end', () => step('read', path));
+const { fsync } = fs;
 fs.fsync = (descriptor, done) =>
   fsync(descriptor, (error) => {
     step('flush', 'download');

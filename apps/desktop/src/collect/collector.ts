@@ -1,7 +1,6 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createApiClient, createTransport } from '@sitecairn/api-client';
-import pLimit from 'p-limit';
 import { problemOf } from '../problems';
 import { delayAfter, TRIES_WHEN_ONCE } from './backoff';
 import { type CollectOptions, type CollectOutcome, type Run, systemClock } from './options';
@@ -9,8 +8,6 @@ import { createWorkload } from './workload';
 
 const STALL_MS = 30_000;
 const WAIT_SECONDS = 25;
-/** The server takes an account's receipts in turn, so more would only tie up its database. */
-const RECEIPTS_AT_ONCE = 4;
 const NO_PROJECTS_PAUSE_MS = 1_000;
 /** Under a steady stream of captures the wait never runs out, and tidying must still get its turn. */
 const WAITS_BETWEEN_LISTINGS = 100;
@@ -31,15 +28,13 @@ export async function collect(options: CollectOptions): Promise<CollectOutcome> 
 
   const connection = { ...options.connection, onUnauthorized: () => end('signed_out') };
   const api = createApiClient(connection);
-  const inReceiptSlot = pLimit(RECEIPTS_AT_ONCE);
   const run: Run = {
     transport: createTransport(connection),
     account: options.account,
     clock: options.clock ?? systemClock,
     stallMs,
     signal,
-    sendReceipt: ({ key }, sha256) =>
-      inReceiptSlot(() => api.confirmReceipt(key, sha256, { signal, timeout: stallMs })),
+    sendReceipt: ({ key }, sha256) => api.confirmReceipt(key, sha256, { signal, timeout: stallMs }),
     emit: (event) => options.onEvent?.(event),
   };
   const workload = createWorkload(run, once);

@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 import { type FileHandle, mkdir, open, rename } from 'node:fs/promises';
 import { hasCode } from '../problems';
 
@@ -34,9 +33,16 @@ export async function hashFile(
   signal?: AbortSignal,
 ): Promise<string> {
   const hash = createHash('sha256');
-  const highWaterMark = Math.min(sizeBytes + 1, CHUNK_BYTES);
-  for await (const chunk of createReadStream(path, { highWaterMark, signal })) hash.update(chunk);
-  return hash.digest('hex');
+  // One buffer for all reads: a stream's fresh ones keep the garbage collector busy.
+  const buffer = Buffer.allocUnsafe(Math.min(sizeBytes + 1, CHUNK_BYTES));
+  return withFile(path, 'r', async (file) => {
+    for (;;) {
+      signal?.throwIfAborted();
+      const { bytesRead } = await file.read(buffer);
+      if (bytesRead === 0) return hash.digest('hex');
+      hash.update(buffer.subarray(0, bytesRead));
+    }
+  });
 }
 
 /** All or nothing. The draft lies outside Site Media, so a kill leaves no stray file there. */

@@ -1,5 +1,5 @@
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, opendir, readFile, rm, stat } from 'node:fs/promises';
+import { mkdir, open, opendir, readFile, rm, stat, unlink } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import pMap from 'p-map';
@@ -47,7 +47,9 @@ export function createDiskStore(directory: string): BlobStore {
     for await (const entry of folder ?? []) yield entry.name;
   }
 
-  const remove = (key: string): Promise<void> => rm(join(base, key), { force: true });
+  async function remove(key: string): Promise<void> {
+    await unlink(join(base, key)).catch(nullOn('ENOENT'));
+  }
 
   return {
     list,
