@@ -126,6 +126,33 @@ describe('filing', () => {
   });
 });
 
+test('a thumbnail that is still waiting is made before its file is deleted', async ({
+  phone,
+  desktop,
+  shows,
+}) => {
+  const { thumbnailer, files } = phone.ports;
+  const { make } = thumbnailer;
+  let goOn = () => {};
+  const backlog = new Promise<void>((resolve) => (goOn = resolve));
+  thumbnailer.make = async (type, source, target) => {
+    await backlog;
+    await files.sha256(source);
+    return make(type, source, target);
+  };
+  const photo = await phone.shoot();
+  await shows(photo, { state: 'staged' });
+  await desktop.receiveAll();
+  await shows(photo, { state: 'delivered', hasThumbnail: false });
+
+  const freeing = phone.account.actions.freeUpSpace();
+  await shows(await phone.shoot(), { state: 'staged' });
+  goOn();
+  await freeing;
+
+  expect(phone.now(photo)).toMatchObject({ localFile: 'deleted', hasThumbnail: true });
+});
+
 test('Free up space over mixed states removes only delivered files', async ({
   phone,
   desktop,

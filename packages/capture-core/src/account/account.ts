@@ -109,7 +109,7 @@ export async function openAccount(phone: Phone, api: ApiClient, user: User): Pro
       settings,
       intake,
       library,
-      actions: createLibraryActions(parts),
+      actions: createLibraryActions(parts, thumbnails),
       transfers: outbox.status,
       recovery,
       notices,

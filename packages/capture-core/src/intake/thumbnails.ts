@@ -8,6 +8,7 @@ import { createTurns } from '../support/turns';
 const TIME_LIMIT_MS = 30 * SECOND;
 
 export interface Thumbnails {
+  /** Resolves at once for a capture that has one, or can have none. */
   make(capture: Capture): Promise<void>;
   /** Catches up on those that a kill prevented. */
   makeMissing(): Promise<void>;
@@ -31,20 +32,22 @@ export function createThumbnails({ clock, library, scope, thumbnailer }: Account
     if (made) await library.apply(id, { type: 'thumbnail_made' });
   }
 
+  function isLacking({ id }: Capture): boolean {
+    const capture = library.get(id);
+    return capture?.localFile === 'present' && capture.type !== 'audio' && !capture.hasThumbnail;
+  }
+
+  async function makeIfLacking(capture: Capture): Promise<void> {
+    if (!isLacking(capture)) return;
+    await inTurn(async () => {
+      if (isLacking(capture)) await make(capture);
+    });
+  }
+
   return {
-    make: (capture) => inTurn(() => make(capture)),
+    make: makeIfLacking,
     async makeMissing() {
-      const lacking = library
-        .list()
-        .filter(
-          ({ type, hasThumbnail, localFile }) =>
-            type !== 'audio' && !hasThumbnail && localFile === 'present',
-        );
-      for (const capture of lacking) {
-        await inTurn(async () => {
-          if (!library.get(capture.id)?.hasThumbnail) await make(capture);
-        });
-      }
+      for (const capture of library.list().filter(isLacking)) await makeIfLacking(capture);
     },
   };
 }

@@ -3,6 +3,7 @@ import type { AccountParts } from '../account/parts';
 import type { Capture } from '../captures/capture';
 import { isFreeable, whyNotDeleteLocal } from '../captures/rules';
 import { CoreError } from '../errors';
+import type { Thumbnails } from '../intake/thumbnails';
 import type { FileStore } from '../ports';
 import { mapInBatches } from '../support/batches';
 
@@ -30,14 +31,10 @@ export async function verifyFile(files: FileStore, capture: Capture): Promise<Ve
   return (await files.sha256(capture.localPath)) === capture.sha256 ? 'match' : 'mismatch';
 }
 
-export function createLibraryActions({
-  api,
-  diskSpace,
-  files,
-  library,
-  projects,
-  scope,
-}: AccountParts): LibraryActions {
+export function createLibraryActions(
+  { api, diskSpace, files, library, projects, scope }: AccountParts,
+  thumbnails: Thumbnails,
+): LibraryActions {
   async function verify(capture: Capture): Promise<Verdict> {
     const verdict = await verifyFile(files, capture);
     const found = verdict !== 'missing';
@@ -58,6 +55,7 @@ export function createLibraryActions({
   async function deleteLocal({ id }: Capture): Promise<void> {
     const capture = library.get(id);
     if (!capture || whyNotDeleteLocal(capture) === 'only_copy') throw new CoreError('only_copy');
+    await thumbnails.make(capture);
     if (capture.state !== 'delivered') {
       // Another phone may have deleted the backup, or the account, since this one last heard.
       await api.getCloudFile(id).catch((error: unknown) => {
@@ -82,7 +80,11 @@ export function createLibraryActions({
   }
 
   async function freeUpSpace(): Promise<number> {
-    const sizes = await mapInBatches(library.list().filter(isFreeable), removeFile);
+    const sizes = await mapInBatches(library.list().filter(isFreeable), async (capture) => {
+      // A thumbnail that is still waiting its turn could never be made afterwards.
+      await thumbnails.make(capture);
+      return removeFile(capture);
+    });
     scope.run(diskSpace.check);
     return sizes.reduce((sum, size) => sum + size, 0);
   }
