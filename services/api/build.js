@@ -9,6 +9,8 @@ await build({
   minifySyntax: true,
   platform: 'node',
   format: 'esm',
+  // A library's CommonJS entry would bring in a second copy of zod.
+  mainFields: ['module', 'main'],
   target: 'node20',
   sourcemap: true,
   sourcesContent: false,
