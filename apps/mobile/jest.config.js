@@ -26,5 +26,6 @@ function projectFor(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(projectFor),
+  maxWorkers: 2,
   testTimeout: 300_000,
 };
