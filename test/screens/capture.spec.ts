@@ -2,7 +2,9 @@ import { expect, test } from '../browser/harness/fixtures';
 import {
   button,
   dialog,
+  group,
   libraryRow,
+  openCapture,
   openTab,
   startRecording,
   stopRecording,
@@ -23,7 +25,8 @@ test('twenty quick presses give twenty captures, even if the user leaves at once
     document.querySelector<HTMLElement>('[role=tab][aria-label=Library]')!.click();
   });
   await expect(page.getByRole('radio', { name: 'All 20' })).toBeVisible();
-  expect((await phone.captures()).filter(({ interrupted }) => !interrupted)).toHaveLength(20);
+  const whole = (await phone.captures()).filter(({ interrupted }) => !interrupted);
+  expect(new Set(whole.map(({ sha256 }) => sha256)).size).toBe(20);
 });
 
 test('a photo that a full phone cannot store is reported, not confirmed', async ({
@@ -129,6 +132,9 @@ test('without location or microphone, what can still be captured is', async ({ p
   await openTab(page, 'Audio');
   await expectShown(page, 'Audio needs the microphone');
   await expect(button(page, 'Start recording')).toBeDisabled();
+
+  await openCapture(page, 'Photo');
+  await expect(group(page, 'Coordinates')).toContainText('Location missing');
 });
 
 test('nothing leads away from a running video, and every screen leads back to running audio', async ({

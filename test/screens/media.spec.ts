@@ -9,6 +9,7 @@ import {
   openCapture,
   shownDigest,
   startRecording,
+  stopRecording,
 } from '../browser/harness/steps';
 import { inspect } from './inspect';
 import { backUpEverything, confirm, expectShown, openFromSettings } from './situations';
@@ -62,6 +63,22 @@ test('recordings seek, play and share intact, from the phone and from the cloud'
     await goBack(page);
     await goBack(page);
   }
+});
+
+test('a video gets a thumbnail, and plays to its end', async ({ page, phone }) => {
+  await phone.open();
+  await startRecording(page, 'Video');
+  await phone.untilRecorded();
+  await stopRecording(page, 'Video');
+  await expect.poll(phone.captures).toMatchObject([{ hasThumbnail: true, interrupted: false }]);
+
+  await openCapture(page, 'Video');
+  await expect(page.locator('video')).toHaveJSProperty('videoWidth', 720);
+  await page
+    .locator('video')
+    .evaluate((video) => (video.onended = () => (video.dataset.played = 'whole')));
+  await button(page, 'Play').click();
+  await expect(page.locator('video')).toHaveAttribute('data-played', 'whole');
 });
 
 test('nothing plays into a running recording', async ({ page, phone }) => {
