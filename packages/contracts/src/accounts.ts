@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { appStoreSchema } from './enums';
 import { countSchema, idSchema, instantSchema, textSchema } from './fields';
-import { SIGN_IN_CODE_LENGTH } from './limits';
+import { CREDITS_PER_MONTH, CREDITS_PER_WEEK, SIGN_IN_CODE_LENGTH } from './limits';
 
 export const emailSchema = z
   .string()
@@ -36,6 +36,14 @@ export const userSchema = z
   })
   .meta({ id: 'User' });
 export type User = z.infer<typeof userSchema>;
+
+/** The week never has more than the month has left. */
+export function creditsLeft(
+  user: Pick<User, 'subscriptionActive' | 'creditsMonth' | 'creditsWeekUsed'>,
+): { month: number; week: number } {
+  const month = user.subscriptionActive ? CREDITS_PER_MONTH - user.creditsMonth : 0;
+  return { month, week: Math.min(month, CREDITS_PER_WEEK - user.creditsWeekUsed) };
+}
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 export const signInRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
   type ByteRange,
+  creditsLeft,
   emailSchema,
   extensionFor,
   foldForSearch,
@@ -15,6 +16,11 @@ test('an address and a code are taken as people type them', () => {
   for (const typed of [' 123 456\n', '123-456', '１２３４５６'])
     expect(signInCodeSchema.parse(typed)).toBe('123456');
   expect(signInCodeSchema.safeParse('12345').success).toBe(false);
+});
+
+test('a week never has more credits left than its month', () => {
+  const user = { subscriptionActive: true, creditsMonth: 741, creditsWeekUsed: 1 };
+  expect(creditsLeft(user)).toEqual({ month: 4, week: 4 });
 });
 
 test('a search ignores case, accents and spacing', () => {

@@ -1,5 +1,5 @@
 import { ApiError } from '@sitecairn/api-client';
-import { MAX_QUESTION_LENGTH } from '@sitecairn/contracts';
+import { creditsLeft, MAX_QUESTION_LENGTH } from '@sitecairn/contracts';
 import { spacing } from '@sitecairn/design-tokens';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useRef, useState } from 'react';
@@ -13,7 +13,7 @@ import { layout } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { useApp } from '../../hooks/useApp';
-import { creditsLeft, useFreshProfile } from '../../hooks/useFreshProfile';
+import { useFreshProfile } from '../../hooks/useFreshProfile';
 import { failureSentence } from '../../i18n/failure';
 import { SHOWS_OWN_FAILURE } from '../../stores/query-client';
 import { Conversation, type Exchange, Suggestions } from './Conversation';

@@ -1,4 +1,4 @@
-import { CREDITS_PER_MONTH, CREDITS_PER_WEEK } from '@sitecairn/contracts';
+import { CREDITS_PER_MONTH, CREDITS_PER_WEEK, creditsLeft } from '@sitecairn/contracts';
 import { spacing } from '@sitecairn/design-tokens';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { ScrollScreen } from '../../components/Screen';
 import { StorageMeter } from '../../components/StorageMeter';
 import { Text } from '../../components/Text';
 import { useApp } from '../../hooks/useApp';
-import { creditsLeft, useFreshProfile } from '../../hooks/useFreshProfile';
+import { useFreshProfile } from '../../hooks/useFreshProfile';
 import { PlanCard } from './PlanCard';
 
 const PERIODS = [

@@ -2,8 +2,7 @@ import {
   type AssistantRequest,
   type CaptureType,
   captureTypeSchema,
-  CREDITS_PER_MONTH,
-  CREDITS_PER_WEEK,
+  creditsLeft,
   dayOf,
   type User,
 } from '@sitecairn/contracts';
@@ -199,9 +198,10 @@ const ANSWERS: Record<Topic, Answer> = {
     `You have used ${sizePhrase(used)} of ${sizePhrase(quota)} of cloud storage, which leaves ${sizePhrase(quota - used)}.`,
   ],
 
-  credits: ({ user }) => [
-    `You have ${counted(CREDITS_PER_WEEK - user.creditsWeekUsed, 'credit')} left this week and ${CREDITS_PER_MONTH - user.creditsMonth} this month.`,
-  ],
+  credits({ user }) {
+    const { week, month } = creditsLeft(user);
+    return [`You have ${counted(week, 'credit')} left this week and ${month} this month.`];
+  },
 };
 
 export async function answerQuestion(inquiry: Inquiry): Promise<string> {
