@@ -5,7 +5,7 @@ const ENDINGS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 /** Libraries ship their own browser builds as `.web` files. The app has none. */
 const extensions = [...ENDINGS.map((ending) => `.web${ending}`), ...ENDINGS, '.json'];
 
-/** React Native libraries ship JSX in `.js` files, and expo-modules-core imports types as values. */
+/** For the JSX in React Native libraries' `.js` files, and expo-modules-core's unmarked type imports. */
 const reactNativeSource = { moduleTypes: { '.js': 'jsx' }, shimMissingExports: true } as const;
 
 const serving = { host: '127.0.0.1', headers: { 'Service-Worker-Allowed': '/' } };

@@ -106,6 +106,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.tight,
     paddingVertical: 1,
     borderRadius: radii.pill,
-    backgroundColor: colors.primary,
   },
 });

@@ -32,7 +32,6 @@ export interface PlayerProps {
   ref?: Ref<PlayerHandle>;
   uri: string;
   type: 'video' | 'audio';
-  mimeType: string;
   playing: boolean;
   /** `null` when the file does not say how long it is. */
   onLoad(durationMs: number | null): void;

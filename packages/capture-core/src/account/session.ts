@@ -25,7 +25,7 @@ export interface SessionActions {
   /** Deletes nothing. With no connection, the token is revoked once there is one. */
   signOut(): Promise<void>;
   /**
-   * Erases the account on the server and on this phone. Rejects with `undelivered_captures` unless
+   * Deletes the server's data, and then this phone's. Rejects with `undelivered_captures` unless
    * `releasedIds` names each capture that was never delivered: shared out, or expressly discarded.
    * Rejects with `unsaved_captures` while one is being recorded, saved or recovered.
    */

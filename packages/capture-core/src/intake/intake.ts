@@ -9,7 +9,7 @@ import { createLive, type Live } from '../support/live';
 import { localTime } from '../support/time';
 import { copyToPhotoLibrary } from './photo-copy';
 import { type GuardedRecording, guardRecording } from './recording-guard';
-import { announce, discard, seal } from './seal';
+import { discard, recordOrigin, seal } from './seal';
 import type { Thumbnails } from './thumbnails';
 
 export type RecordingType = Exclude<CaptureType, 'photo'>;
@@ -118,7 +118,7 @@ export function createIntake(parts: AccountParts, thumbnails: Thumbnails): Intak
   /** Should this fail, the camera or recorder is never started, so there is nothing to salvage. */
   async function prepare(origin: CaptureOrigin): Promise<void> {
     try {
-      await announce(files, origin);
+      await recordOrigin(files, origin);
     } catch (error) {
       await clearUp(origin);
       throw await failure(error);

@@ -6,7 +6,7 @@ import type { FileStore, Ports } from '../ports';
 import { finaliseFile } from '../recovery/finalise';
 
 /** Comes before the first byte of media, so that recovery knows the project, time and place. */
-export async function announce(
+export async function recordOrigin(
   files: FileStore,
   origin: CaptureOrigin,
   end?: CaptureEnd,

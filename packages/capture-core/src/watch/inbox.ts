@@ -5,7 +5,7 @@ import { type CaptureOrigin, type Filing, TEMPORARY_FILING } from '../captures/c
 import { mediaPath } from '../captures/paths';
 import { newCapture } from '../captures/transition';
 import { NO_PLACE } from '../intake/location';
-import { announce } from '../intake/seal';
+import { recordOrigin } from '../intake/seal';
 import { WATCH_INBOX_FOLDER, type WatchManifest } from '../ports';
 import { coalesced } from '../support/turns';
 
@@ -71,7 +71,7 @@ export function createWatchInbox(parts: AccountParts): WatchInbox {
     if (!sizeBytes || (await files.sha256(path)) !== sha256) return;
 
     await files.flush(path);
-    await announce(files, origin, end);
+    await recordOrigin(files, origin, end);
     if (path !== origin.localPath) await files.move(path, origin.localPath);
     await files.flush(origin.localPath);
     await library.add(newCapture({ ...origin, ...end, sizeBytes, sha256 }, clock.now()));

@@ -24,7 +24,7 @@ export function MediaPreview({ record, uri, onRetry }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [failed, setFailed] = useState(false);
-  const { type, mimeType, durationMs } = record;
+  const { type, durationMs } = record;
 
   if (failed) {
     const retry = (): void => {
@@ -45,13 +45,7 @@ export function MediaPreview({ record, uri, onRetry }: Props): ReactNode {
   if (type !== 'photo') {
     return (
       <View style={styles.frame}>
-        <Playback
-          uri={uri}
-          type={type}
-          mimeType={mimeType}
-          recordedMs={durationMs}
-          onError={() => setFailed(true)}
-        />
+        <Playback uri={uri} type={type} recordedMs={durationMs} onError={() => setFailed(true)} />
       </View>
     );
   }

@@ -12,7 +12,7 @@ import { layout } from '../layout';
 import { FIXED_CONTROL_SCALE, Text } from '../Text';
 import { SeekBar } from './SeekBar';
 
-interface Props extends Pick<PlayerProps, 'uri' | 'type' | 'mimeType' | 'onError'> {
+interface Props extends Pick<PlayerProps, 'uri' | 'type' | 'onError'> {
   /** The length from the capture's record. A player can only estimate that of raw AAC. */
   recordedMs: number | null;
 }

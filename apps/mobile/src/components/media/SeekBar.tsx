@@ -3,8 +3,8 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clamp } from '../../clamp';
 import { useApp } from '../../hooks/useApp';
-import { clamp } from '../clamp';
 
 const STEP_MS = 10_000;
 const KNOB = 14;

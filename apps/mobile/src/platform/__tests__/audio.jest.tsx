@@ -94,7 +94,6 @@ describe('the player', () => {
         ref={ref}
         uri="file:///a%20b/1.aac"
         type="audio"
-        mimeType="audio/aac"
         playing
         {...handlers}
       />,

@@ -1,4 +1,5 @@
 import { type CameraController, getAllCameraDevices } from 'react-native-vision-camera';
+import { clamp } from '../../clamp';
 import type { CameraAbilities, ViewfinderProps } from '../../services';
 import { reportError } from '../errors';
 
@@ -24,7 +25,7 @@ export function adjustLens(controller: CameraController, { torch, zoom }: LensSe
     if (!OVERTAKEN.test(String(error))) reportError(error);
   };
   const { device, minZoom, maxZoom } = controller;
-  controller.setZoom(Math.min(Math.max(zoom, minZoom), maxZoom)).catch(onFailure);
+  controller.setZoom(clamp(zoom, minZoom, maxZoom)).catch(onFailure);
   // Android refuses even to switch off a torch that is not there.
   if (device.hasTorch) controller.setTorchMode(torch ? 'on' : 'off').catch(onFailure);
 }

@@ -2,7 +2,7 @@ import { cameraColors } from '@sitecairn/design-tokens';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { clamp } from '../../components/clamp';
+import { clamp } from '../../clamp';
 import { useApp } from '../../hooks/useApp';
 import type { CameraControls } from './useCamera';
 

@@ -48,7 +48,7 @@ export function CaptureScreen({ inSight }: { inSight: boolean }): ReactNode {
   });
   useBackButton(cameraInUse);
 
-  function release(): Promise<unknown> {
+  function pressShutter(): Promise<unknown> {
     if (mode === 'photo') {
       setPresses((count) => count + 1);
       return intake.takePhoto().finally(() => setAnswered((count) => count + 1));
@@ -104,7 +104,7 @@ export function CaptureScreen({ inSight }: { inSight: boolean }): ReactNode {
             mode={mode}
             recording={recording}
             ready={access.mayCapture && (mode === 'audio' || camera.status === 'ready')}
-            onPress={() => attempt(release)}
+            onPress={() => attempt(pressShutter)}
           />
           <View style={[layout.fill, layout.centered]}>
             {usesCamera && !filming && <FlipButton camera={camera} />}

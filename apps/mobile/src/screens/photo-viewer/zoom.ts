@@ -1,6 +1,6 @@
 import { Animated } from 'react-native';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
-import { clamp } from '../../components/clamp';
+import { clamp } from '../../clamp';
 
 const MAX_SCALE = 8;
 const DOUBLE_TAP_SCALE = 3;
