@@ -17,7 +17,7 @@ export type Request<T> = (call: CallOptions) => Promise<T>;
 export type Permit = <T>(request: Request<T>) => Promise<T>;
 
 /** An upload with parts to send. The gate pulls from it, so each part is sized as it leaves. */
-export interface PartSource {
+interface PartSource {
   /** Lower ranks are served first, and equal ones in the order that they joined. */
   rank: number;
   signal: AbortSignal;
