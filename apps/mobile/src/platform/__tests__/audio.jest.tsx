@@ -89,15 +89,7 @@ describe('the player', () => {
       onEnd: jest.fn(),
       onError: jest.fn(),
     };
-    render(
-      <Player
-        ref={ref}
-        uri="file:///a%20b/1.aac"
-        type="audio"
-        playing
-        {...handlers}
-      />,
-    );
+    render(<Player ref={ref} uri="file:///a%20b/1.aac" type="audio" playing {...handlers} />);
     return { ref, ...handlers };
   }
   const nativePlayers = () => screen.UNSAFE_root.findAll(({ type }) => String(type) === 'RCTVideo');
