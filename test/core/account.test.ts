@@ -111,6 +111,18 @@ test('a keychain that cannot be read at launch ends no sign-in', async ({ phone 
   expect(phone.core.session.getState().status).toBe('signed_in');
 });
 
+test('a delivery shows at once that the computer has been online', async ({
+  phone,
+  desktop,
+  shows,
+}) => {
+  await shows(await phone.shoot(), { state: 'staged' });
+  await desktop.receiveAll();
+  await expect
+    .poll(() => phone.account.projects.getState())
+    .toMatchObject([{ desktopOnlineAt: expect.any(String) }]);
+});
+
 test('a question whose reply is lost is charged once', async ({ api, phone, owner, link }) => {
   const { assistant, profile } = phone.account;
   await api.subscribe(owner);

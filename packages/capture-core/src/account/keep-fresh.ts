@@ -1,10 +1,12 @@
-import { MINUTE } from '../support/time';
+import { MINUTE, SECOND } from '../support/time';
+import { coalesced } from '../support/turns';
 import type { AccountParts } from './parts';
 
 /** Fetches the projects and the user on launch, foreground and reconnect, and each minute on screen. */
 export function keepAccountFresh({
   connection,
   foreground,
+  library,
   profile,
   projects,
   scope,
@@ -14,6 +16,18 @@ export function keepAccountFresh({
     scope.run(projects.refresh);
     scope.run(profile.refresh);
   }
+
+  // A delivery outdates what the projects say of when their computer was last online.
+  const refreshAfterDelivery = coalesced(async () => {
+    await projects.refresh();
+    await scope.sleep(5 * SECOND);
+  });
+  scope.own(
+    library.watchAll(({ state }, before) => {
+      if (state === 'delivered' && before && before.state !== state)
+        scope.run(refreshAfterDelivery);
+    }),
+  );
 
   scope.own(connection.subscribe(refresh));
   scope.own(foreground.subscribe(refresh));
