@@ -19,6 +19,14 @@ export const PROJECT_NAMES = [
 const twoFrames = () =>
   new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done)));
 
+/** axe passes over a dialog that has yet to fade in, and finds one that is halfway too pale. */
+function dialogHasFadedIn() {
+  const isSolid = (element: Element | null): boolean =>
+    element === null ||
+    (getComputedStyle(element).opacity === '1' && isSolid(element.parentElement));
+  return [...document.querySelectorAll('[role=dialog]')].every(isSolid);
+}
+
 /** Text and controls that pass the screen's sides, and controls too small for a thumb. */
 function findMisfits() {
   const CONTROLS =
@@ -51,13 +59,15 @@ async function findAccessFaults(page: Page) {
 
 /** Checks what is on screen at the smallest and the largest phone size, and ends on the largest. */
 export async function inspect(page: Page, name: string, scrollTo?: ReturnType<Page['locator']>) {
+  await page.waitForFunction(dialogHasFadedIn);
   for (const size of SIZES) {
     const where = `${name} at ${size.width}`;
     await page.setViewportSize(size);
     await page.evaluate(twoFrames);
     await scrollTo?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await expect.poll(() => page.evaluate(findMisfits), where).toEqual([]);
-    expect.soft(await findAccessFaults(page), where).toEqual([]);
+    // Asked again, so that only a lasting fault counts and not a control caught as it is released.
+    await expect.poll(() => findAccessFaults(page), where).toEqual([]);
 
     const folder = process.env.SCREENSHOTS_DIR;
     if (folder) await page.screenshot({ path: join(folder, `${size.width}`, `${name}.png`) });
