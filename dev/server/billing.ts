@@ -1,5 +1,5 @@
 import { invalidReceipt, type ReceiptVerifier, type ReceiptVerifiers } from '@sitecairn/api';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const receiptSchema = z.object({
   purchaseId: z.string().regex(/^[\w.:-]{1,200}$/),

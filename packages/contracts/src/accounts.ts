@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { appStoreSchema } from './enums';
 import { countSchema, idSchema, instantSchema, textSchema } from './fields';
 import { CREDITS_PER_MONTH, CREDITS_PER_WEEK, SIGN_IN_CODE_LENGTH } from './limits';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { userSchema } from './accounts';
 import { countSchema, idSchema, textSchema } from './fields';
 import { MAX_QUESTION_LENGTH } from './limits';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { captureRecordSchema } from './captures';
 import { countSchema, daySchema, idSchema } from './fields';
 import { uploadSchema } from './uploads';

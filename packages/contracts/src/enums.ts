@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const captureTypeSchema = z.enum(['photo', 'video', 'audio']);
 export type CaptureType = z.infer<typeof captureTypeSchema>;

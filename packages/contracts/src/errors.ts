@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Every error that the API answers with, and its HTTP status. */
 export const ERROR_STATUS = {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const idSchema = z.uuid().toLowerCase();
 export const instantSchema = z.iso.datetime();

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, instantSchema, textSchema } from './fields';
 import { MAX_PROJECT_NAME_LENGTH } from './limits';
 

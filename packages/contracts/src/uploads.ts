@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { uploadStateSchema } from './enums';
 import { countSchema, idSchema, instantSchema } from './fields';
 

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { BlobStore } from './blobs/blob-store';
 import { createDiskStore } from './blobs/disk-store';
 import { createS3Store } from './blobs/s3-store';

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { idSchema } from '@sitecairn/contracts';
 import envPaths from 'env-paths';
 import writeFileAtomic from 'write-file-atomic';
-import { z } from 'zod';
+import * as z from 'zod';
 import { ifPresent } from '../folder/disk';
 import { lockFolder } from '../folder/lock';
 import { Problem } from '../problems';

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { captureRecordSchema, instantSchema } from '@sitecairn/contracts';
-import { z } from 'zod';
+import * as z from 'zod';
 import { ifPresent, writeWhole } from './disk';
 import { recordPathOf, RECORDS_FOLDER } from './layout';
 

@@ -1,5 +1,5 @@
 import { signInReplySchema } from '@sitecairn/contracts';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { SecureStore } from '../ports';
 import { openStoredValue, type StoredValue } from '../support/stored-value';
 

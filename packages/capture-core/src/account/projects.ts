@@ -1,5 +1,5 @@
 import { type Project, projectSchema } from '@sitecairn/contracts';
-import { z } from 'zod';
+import * as z from 'zod';
 import { type Filing, TEMPORARY_FILING, TEMPORARY_PROJECT_ID } from '../captures/capture';
 import { CoreError } from '../errors';
 import type { Live } from '../support/live';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { type Filing, TEMPORARY_FILING, TEMPORARY_PROJECT_ID } from '../captures/capture';
 import { CoreError } from '../errors';
 import type { Live } from '../support/live';

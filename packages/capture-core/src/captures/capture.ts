@@ -4,7 +4,7 @@ import {
   captureStateSchema,
   captureTypeSchema,
 } from '@sitecairn/contracts';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Exists on the phone alone. It is no UUID, so the server could not accept it even by mistake. */
 export const TEMPORARY_PROJECT_ID = 'temporary';

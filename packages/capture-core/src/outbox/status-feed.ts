@@ -1,6 +1,6 @@
 import { isRefusal } from '@sitecairn/api-client';
 import type { CaptureStatus } from '@sitecairn/contracts';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { AccountParts } from '../account/parts';
 import type { Capture } from '../captures/capture';
 import { isRemoteError } from '../errors';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { type Capture, type CaptureOrigin, captureOriginSchema } from '../captures/capture';
 import type { RecordStore } from '../ports';
 import { createLive, type Live } from '../support/live';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { type Filing, TEMPORARY_FILING } from '../captures/capture';
 import type { Clock, RecordStore } from '../ports';
 import { openStoredValue, recordSlot, type StoredValue } from '../support/stored-value';

@@ -1,5 +1,5 @@
 import { captureRecordSchema } from '@sitecairn/contracts';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { AccountParts } from '../account/parts';
 import { type CaptureOrigin, type Filing, TEMPORARY_FILING } from '../captures/capture';
 import { mediaPath } from '../captures/paths';

@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import { AwsClient } from 'aws4fetch';
 import { XMLParser } from 'fast-xml-parser';
 import pMap from 'p-map';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { BlobStore } from './blob-store';
 
 export interface S3Options {

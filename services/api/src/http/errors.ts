@@ -1,7 +1,7 @@
 import { ERROR_STATUS, type ErrorBody } from '@sitecairn/contracts';
 import type { ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
-import { z } from 'zod';
+import * as z from 'zod';
 import { isDatabaseOutage } from '../db/database';
 import type { Logger } from '../logging';
 import { Refusal } from '../refusal';

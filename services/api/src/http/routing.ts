@@ -2,7 +2,7 @@ import type { HttpBindings } from '@hono/node-server';
 import type { OpenAPIHono } from '@hono/zod-openapi';
 import { errorBodySchema, idSchema, MAX_RELAY_WAIT_SECONDS } from '@sitecairn/contracts';
 import type { Context } from 'hono';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Account } from '../db/schema';
 
 export interface Env {

@@ -5,7 +5,7 @@ import {
   idSchema,
 } from '@sitecairn/contracts';
 import { and, count, desc, eq, type SQL, sql, sum } from 'drizzle-orm';
-import { z } from 'zod';
+import * as z from 'zod';
 import { captures, projects, thumbnails } from '../../db/schema';
 import { NOT_A_CURSOR } from '../../http/routing';
 import { Refusal } from '../../refusal';

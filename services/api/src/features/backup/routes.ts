@@ -10,7 +10,7 @@ import {
   idSchema,
 } from '@sitecairn/contracts';
 import { HTTPException } from 'hono/http-exception';
-import { z } from 'zod';
+import * as z from 'zod';
 import {
   type App,
   binary,

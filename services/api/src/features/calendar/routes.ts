@@ -1,6 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
 import { calendarSchema } from '@sitecairn/contracts';
-import { z } from 'zod';
+import * as z from 'zod';
 import { type App, fileReply, jsonReply } from '../../http/routing';
 import { Refusal } from '../../refusal';
 import type { Services } from '../../services';

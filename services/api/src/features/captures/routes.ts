@@ -1,6 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
 import { statusPageSchema } from '@sitecairn/contracts';
-import { z } from 'zod';
+import * as z from 'zod';
 import { type App, changeCursorSchema, jsonReply, waitSchema } from '../../http/routing';
 import type { Services } from '../../services';
 import { readFeed } from './feed';

@@ -1,7 +1,7 @@
 import 'reflect-metadata';
 import { BasicConstraintsExtension, X509Certificate } from '@peculiar/x509';
 import { compactVerify, importX509 } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 import { invalidReceipt, type ReceiptVerifier } from './receipts';
 
 const RECEIPT_SIGNER_OID = '1.2.840.113635.100.6.11.1';

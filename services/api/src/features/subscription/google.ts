@@ -1,6 +1,6 @@
 import { createHash, createPrivateKey } from 'node:crypto';
 import { SignJWT } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Refusal } from '../../refusal';
 import { HOUR_MS, later } from '../../time';
 import { invalidReceipt, NotPaidFor, type ReceiptVerifier } from './receipts';

@@ -1,6 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
 import { captureRecordSchema, uploadSchema } from '@sitecairn/contracts';
-import { z } from 'zod';
+import * as z from 'zod';
 import { type App, emptyReply, binary, idParams, jsonBody, jsonReply } from '../../http/routing';
 import type { Services } from '../../services';
 import { completeUpload } from './complete';
