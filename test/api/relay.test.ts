@@ -4,7 +4,7 @@ import { createApiClient } from '@sitecairn/api-client';
 import { MAX_BODY_BYTES } from '@sitecairn/contracts';
 import { expect, onTestFinished, test } from 'vitest';
 import { DAY_MS } from '../harness/api';
-import { blobsOf, digestOf, newOwner, PART, refused, sha256, useApi } from './support';
+import { blobsOf, digestOf, newOwner, type Owner, PART, refused, sha256, useApi } from './support';
 
 const api = useApi();
 
@@ -30,6 +30,46 @@ test('a receipt delivers the capture, deletes its bytes and forgets its place an
   expect(await api.blobFiles()).toEqual([]);
   expect(JSON.stringify(await api.query('table captures'))).not.toMatch(
     /33\.861234|151\.214321|Pixel|Android/,
+  );
+});
+
+test('receipts sent together each count by themselves', async () => {
+  const [owner, stranger] = [await newOwner(api), await newOwner(api)];
+  async function receiptFrom({ shoot, stage }: Owner) {
+    const shot = shoot();
+    return { key: (await stage(shot)).relayKey!, sha256: shot.record.sha256 };
+  }
+  const waitingFor = async ({ client }: Owner) =>
+    (await client.listRelay({})).items.map(({ key }) => key);
+  const [first, second, third, foreign] = await Promise.all(
+    [owner, owner, owner, stranger].map(receiptFrom),
+  );
+  const { confirmReceipts } = owner.client;
+
+  await refused(confirmReceipts([foreign, { ...first, key: 'odd' }, first]), 'not_found');
+  await refused(confirmReceipts([{ ...third, sha256: first.sha256 }, second]), 'integrity');
+  expect(await waitingFor(owner)).toEqual([third.key]);
+  expect(await waitingFor(stranger)).toEqual([foreign.key]);
+
+  await confirmReceipts([first, third, third]);
+  expect(
+    await api.query('select undelivered_bytes::int from users where id = $1', [owner.user.id]),
+  ).toEqual([{ undelivered_bytes: 0 }]);
+});
+
+test('requests that arrive together each get their own account and file', async () => {
+  const owners = await Promise.all([1, 2, 3, 4].map(() => newOwner(api)));
+  const shots = owners.map(({ shoot }) => shoot());
+  const staged = await Promise.all(owners.map(({ stage }, n) => stage(shots[n])));
+  const outcomes = await Promise.all(
+    owners.flatMap(({ download }) =>
+      staged.map((each) =>
+        download(each).then((reply) => (reply.ok ? digestOf(reply) : reply.status)),
+      ),
+    ),
+  );
+  expect(outcomes).toEqual(
+    owners.flatMap((_, own) => shots.map(({ record }, n) => (n === own ? record.sha256 : 404))),
   );
 });
 

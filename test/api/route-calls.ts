@@ -68,6 +68,11 @@ export async function furnishedAccount(api: TestApi) {
       `/relay/${relayKey}/received`,
       { sha256: record.sha256 },
     ],
+    'POST /relay/received': [
+      'object',
+      '/relay/received',
+      { receipts: [{ key: relayKey, sha256: record.sha256 }] },
+    ],
     'DELETE /uploads/{id}': ['object', `/uploads/${id}`],
     'DELETE /backup/{captureId}/reservation': ['object', `${backup}/reservation`],
     'DELETE /backup/{captureId}': ['object', backup],

@@ -97,6 +97,29 @@ test('a lost reply to the receipt makes no second download, file or row', async 
   expectDayToHold(project.dayFolder, [capture]);
 });
 
+test('the refusal of one receipt in a shared call is put down to that capture alone', async () => {
+  const office = await openOffice();
+  const project = await office.addProject();
+  const captures = await Promise.all(Array.from({ length: 12 }, () => project.stage()));
+  const keys: string[] = [];
+  void office.link.once(({ path }) => path === '/relay/received', {
+    onBody(body) {
+      keys.push(JSON.parse(String(body)).receipts[0].key);
+      body.write('x', body.indexOf(keys[0]));
+    },
+  });
+  void office.link.once(({ path }) => path === `/relay/${keys[0]}/received`, {
+    path: '/relay/x/received',
+  });
+
+  const { events, ...outcome } = await office.collectHere();
+  expect(events.filter(({ type }) => type === 'gone')).toMatchObject([{ item: { key: keys[0] } }]);
+  // The next listing still has it.
+  expect(outcome).toMatchObject({ delivered: 12, problems: [] });
+  expect(await office.waitingIds()).toEqual([]);
+  expectDayToHold(project.dayFolder, captures);
+});
+
 test('photos arrive while a long video is still downloading', async () => {
   const office = await openOffice();
   const project = await office.addProject();

@@ -27,7 +27,7 @@ after(fs.promises, 'rename', ([, path]) => step('rename', path));
 after(fs.promises, 'open', ([path, flags], file) => {
   after(file, 'sync', () => step('flush', path));
   after(file, 'appendFile', ([text]) => text && step('append', path));
-  after(file, 'read', (_args, { bytesRead }) => bytesRead === 0 && step('read', path));
+  after(file, 'read', () => step('read', path));
   if (flags === 'w') step('create', path);
 });
 

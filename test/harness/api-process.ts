@@ -2,9 +2,11 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import manifest from '../../package.json' with { type: 'json' };
 import type { ApiSite } from './api-site';
 
 const SERVICE = fileURLToPath(new URL('../../services/api', import.meta.url));
+const START_FLAGS = manifest.scripts.start.split(' ').filter((word) => word.startsWith('--'));
 
 type Settings = Record<string, string | undefined>;
 /** `dist/` needs `npm run build` first; `src/` runs through tsx. */
@@ -30,7 +32,7 @@ export function spawnApi(entry: Entry, settings: Settings) {
   );
   const child = spawn(
     process.execPath,
-    entry.endsWith('.ts') ? ['--import', 'tsx', entry] : [entry],
+    entry.endsWith('.ts') ? ['--import', 'tsx', entry] : [...START_FLAGS, entry],
     {
       cwd: SERVICE,
       env: { ...Object.fromEntries(inherited), ...settings },

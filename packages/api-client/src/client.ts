@@ -52,6 +52,8 @@ export interface ApiClient {
 
   listRelay(query: RelayQuery, call?: CallOptions): Promise<wire.RelayPage>;
   confirmReceipt(key: string, sha256: string, call?: CallOptions): Promise<void>;
+  /** Each counts by itself. If any is refused, this rejects with the first such refusal. */
+  confirmReceipts(receipts: wire.KeyedReceipt[], call?: CallOptions): Promise<void>;
 
   requestBackup(
     captureId: string,
@@ -132,6 +134,8 @@ export function createApiClient(options: ConnectionOptions): ApiClient {
       json(wire.relayPageSchema, { ...longPoll('/relay', query), ...call }),
     confirmReceipt: (key, sha256, call) =>
       empty({ ...post(`${relayPath(key)}/received`, { sha256 }), ...call }),
+    confirmReceipts: (receipts, call) =>
+      empty({ ...post('/relay/received', { receipts }), ...call }),
 
     requestBackup: (captureId, record, call) =>
       json(wire.backupReplySchema, { ...post(`/backup/${captureId}`, record), ...call }),

@@ -4,6 +4,7 @@ const GIB = KIB ** 3;
 export const PART_SIZE_BYTES = 64 * KIB;
 /** The largest part request. It passes an nginx left at its default. */
 export const MAX_BODY_BYTES = 1024 * KIB;
+export const MAX_RECEIPTS_A_CALL = 100;
 export const MAX_JSON_BYTES = 64 * KIB;
 export const MAX_THUMBNAIL_BYTES = 64 * KIB;
 export const MAX_CAPTURE_BYTES = 16 * GIB;

@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { captureRecordSchema } from './captures';
 import { instantSchema, sha256Schema } from './fields';
+import { MAX_RECEIPTS_A_CALL } from './limits';
 
 export const relayItemSchema = z
   .object({
@@ -19,3 +20,8 @@ export const relayPageSchema = z.object({
 export type RelayPage = z.infer<typeof relayPageSchema>;
 
 export const deliveryReceiptSchema = z.object({ sha256: sha256Schema });
+
+export const receiptListSchema = z.object({
+  receipts: z.array(deliveryReceiptSchema.extend({ key: z.string() })).max(MAX_RECEIPTS_A_CALL),
+});
+export type KeyedReceipt = z.infer<typeof receiptListSchema>['receipts'][number];

@@ -22,7 +22,7 @@ export function deliveredPathOf({ projects }: Scene, capture: Omit<Shown, 'at'>)
 
 /** Sees each request before the server does. A receipt must find its file on the disk by then. */
 export function witnessRequest(scene: Scene, exchange: Exchange, body: Buffer) {
-  const { firstReceiptAt, firstSentAt } = scene;
+  const { firstSentAt } = scene;
   const route = routeOf(exchange);
   if (route === 'part') return;
   for (const id of `${exchange.path} ${body}`.match(ANY_ID) ?? []) {
@@ -30,7 +30,12 @@ export function witnessRequest(scene: Scene, exchange: Exchange, body: Buffer) {
   }
   if (route !== 'receipt') return;
 
-  const { sha256 } = JSON.parse(body.toString());
+  const sent = JSON.parse(body.toString());
+  for (const { sha256 } of sent.receipts ?? [sent]) witnessReceipt(scene, sha256);
+}
+
+function witnessReceipt(scene: Scene, sha256: string) {
+  const { firstReceiptAt } = scene;
   if (!firstReceiptAt.has(sha256)) firstReceiptAt.set(sha256, Date.now());
   const capture = [...scene.onPhone.values()].find((each) => each.sha256 === sha256);
   if (!capture) return;

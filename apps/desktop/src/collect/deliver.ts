@@ -1,13 +1,14 @@
-import { rename, rm, stat } from 'node:fs/promises';
+import { rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { isRefusal } from '@sitecairn/api-client';
 import { dayOf, type RelayItem } from '@sitecairn/contracts';
-import { hashFile, ifPresent, makeFolder } from '../folder/disk';
+import type { LimitFunction } from 'p-limit';
+import { exists, hashFile, makeFolder } from '../folder/disk';
 import { MEDIA_FOLDER, type ProjectFolder, RECORDS_FOLDER, workFolderOf } from '../folder/layout';
 import type { Ledger } from '../folder/ledger';
 import type { FolderLock } from '../folder/lock';
-import { findPlacement } from '../folder/placement';
-import { type DeliveryRecord, writeEntry } from '../folder/records';
+import { findPlacement, findSaved, type Placement } from '../folder/placement';
+import { type DeliveryRecord, type Entry, writeEntry } from '../folder/records';
 import { Problem } from '../problems';
 import { download } from './download';
 import type { Run } from './options';
@@ -16,6 +17,9 @@ interface Destination {
   project: ProjectFolder;
   ledger: Ledger;
   lock: FolderLock;
+  /** Lets the next download start while this one is filed and confirmed. */
+  onDownloaded(): void;
+  inFilingSlot: LimitFunction;
 }
 
 function recordOf(
@@ -35,7 +39,7 @@ function recordOf(
 
 async function makeDayFolder(dayFolder: string): Promise<void> {
   const recordsFolder = join(dayFolder, RECORDS_FOLDER);
-  if (await ifPresent(stat(recordsFolder))) return;
+  if (await exists(recordsFolder)) return;
   for (const folder of [dirname(dayFolder), dayFolder, recordsFolder]) await makeFolder(folder);
 }
 
@@ -45,43 +49,48 @@ async function makeDayFolder(dayFolder: string): Promise<void> {
  */
 export async function deliver(
   run: Run,
-  { project, ledger, lock }: Destination,
+  { project, ledger, lock, onDownloaded, inFilingSlot }: Destination,
   item: RelayItem,
   onProgress: (receivedBytes: number) => void,
 ): Promise<string> {
-  const { capture } = item;
+  const { key, capture } = item;
   const { signal } = run;
   const day = dayOf(capture.capturedAt);
   const dayFolder = join(project.folder, MEDIA_FOLDER, day);
   const workPath = join(workFolderOf(project), capture.captureId);
   const partPath = `${workPath}.part`;
 
-  let placement = await findPlacement(dayFolder, capture, signal);
-  if (!placement.isSaved) {
-    await download(run, item, partPath, onProgress);
+  async function placeDownload(): Promise<Placement> {
     const sha256 = await hashFile(partPath, capture.sizeBytes, signal);
     if (sha256 !== capture.sha256) {
       await rm(partPath, { force: true });
       // The server refuses this digest and checks its own copy. If that is bad, the phone resends.
-      await run.sendReceipt(item, sha256).catch((error: unknown) => {
+      await run.sendReceipt({ key, sha256 }).catch((error: unknown) => {
         if (!isRefusal(error, 'integrity')) throw error;
       });
       throw new Problem('integrity', 'The download did not match its digest and was discarded.');
     }
-    // A download can take hours, and someone may have used the name meanwhile.
-    placement = await findPlacement(dayFolder, capture, signal);
+    // Only now: a download can take hours, and someone may use a name meanwhile.
+    const placement = await findPlacement(dayFolder, capture, signal);
+    if (placement.isSaved) await rm(partPath, { force: true });
+    return placement;
   }
 
-  const path = join(dayFolder, placement.fileName);
-  await lock.assertHeld();
-  await makeDayFolder(dayFolder);
-  if (!placement.isSaved) await rename(partPath, path);
-  const record = recordOf(run, project, item);
-  const entry =
-    placement.entry ??
-    (await writeEntry(dayFolder, placement.fileName, record, `${workPath}.draft`));
+  async function file({ fileName, isSaved, entry }: Placement): Promise<Entry> {
+    await lock.assertHeld();
+    await makeDayFolder(dayFolder);
+    if (!isSaved) await rename(partPath, join(dayFolder, fileName));
+    return (
+      entry ?? writeEntry(dayFolder, fileName, recordOf(run, project, item), `${workPath}.draft`)
+    );
+  }
+
+  const saved = await findSaved(dayFolder, capture, signal);
+  if (!saved) await download(run, item, partPath, onProgress);
+  onDownloaded();
+  const entry = await inFilingSlot(async () => file(saved ?? (await placeDownload())));
   await ledger.commit(day, entry);
   await lock.assertHeld();
-  await run.sendReceipt(item, capture.sha256);
-  return path;
+  await run.sendReceipt({ key, sha256: capture.sha256 });
+  return join(dayFolder, entry.fileName);
 }

@@ -1,21 +1,24 @@
 import { createWriteStream } from 'node:fs';
 import { stat, statfs } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import { addAbortSignal, type Readable } from 'node:stream';
+import { addAbortSignal, finished as onceEnded, type Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
-import { pipeline } from 'node:stream/promises';
+import { finished } from 'node:stream/promises';
 import { relayPath, type Transport, TransportError } from '@sitecairn/api-client';
 import { MAX_JSON_BYTES, type RelayItem } from '@sitecairn/contracts';
+import pMemoize from 'p-memoize';
 import { CHUNK_BYTES, ifPresent, withFile } from '../folder/disk';
 import { diskFull } from '../problems';
 import type { Run } from './options';
 
 type Reply = Awaited<ReturnType<Transport['exchange']>>;
 
+/** Null on the network drives that give no figures. Downloads that start together ask once. */
+const driveOf = pMemoize((folder: string) => statfs(folder).catch(() => null), { cache: false });
+
 /** A video that cannot fit must not fill the drive and keep out the photos that can. */
 async function assertRoom(folder: string, bytes: number): Promise<void> {
-  // Some network drives give no figures.
-  const drive = await statfs(folder).catch(() => null);
+  const drive = await driveOf(folder);
   if (drive && drive.blocks > 0 && drive.bavail * drive.bsize < bytes) throw diskFull();
 }
 
@@ -75,27 +78,26 @@ export async function download(
       throw transport.failureOf(reply.status, refusal);
     }
 
+    const file = createWriteStream(path, {
+      flags: start > 0 ? 'r+' : 'w',
+      start,
+      flush: true,
+      highWaterMark: CHUNK_BYTES,
+    });
     let received = start;
-    await pipeline(
-      async function* () {
-        try {
-          for await (const chunk of atMost(size - start, stream)) {
-            stall.refresh();
-            yield chunk;
-            onProgress((received += chunk.length));
-          }
-        } catch {
-          // Ending normally lets the file take the bytes that are still buffered.
-        }
-      },
-      createWriteStream(path, {
-        flags: start > 0 ? 'r+' : 'w',
-        start,
-        flush: true,
-        highWaterMark: CHUNK_BYTES,
-      }),
-    );
-    if (received < size) throw cutShort();
+    stream.on('data', (chunk: Buffer) => {
+      stall.refresh();
+      received += chunk.length;
+      if (received > size) stream.destroy();
+      else onProgress(received);
+    });
+    // Not `pipeline`, which at a cut would drop the bytes that the file has yet to take.
+    onceEnded(stream, () => {
+      stream.unpipe(file);
+      file.end();
+    });
+    await finished(stream.pipe(file, { end: false }));
+    if (received !== size) throw cutShort();
   } finally {
     clearTimeout(stall);
     signal.removeEventListener('abort', giveUp);

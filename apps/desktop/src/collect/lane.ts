@@ -9,7 +9,8 @@ import { Problem, problemOf } from '../problems';
 import { deliver } from './deliver';
 import type { Run } from './options';
 
-const CAPTURES_AT_ONCE = 16;
+const DOWNLOADS_AT_ONCE = 16;
+const FILINGS_AT_ONCE = 16;
 const WORK_FILE = /^([0-9a-f-]{36})\.(?:part|draft)$/;
 
 /** All work on one project's folder. Each has its own slots, so a broken one holds up no other. */
@@ -23,9 +24,13 @@ export interface Lane {
 export function createLane(run: Run, project: ProjectFolder): Lane {
   const warn = (problem: Problem): void => run.emit({ type: 'problem', problem, project });
   const ledger = createLedger(project, warn);
-  const inSlot = pLimit(CAPTURES_AT_ONCE);
+  const inDownloadSlot = pLimit(DOWNLOADS_AT_ONCE);
+  const inFilingSlot = pLimit(FILINGS_AT_ONCE);
   const namesakes = new Map<string, Promise<unknown>>();
   let shared: { lock: Promise<FolderLock>; users: number } | null = null;
+
+  const takeDownloadSlot = (): Promise<() => void> =>
+    new Promise((enter) => void inDownloadSlot(() => new Promise<void>(enter)));
 
   async function assertPresent(): Promise<void> {
     if (await isMarked(project)) return;
@@ -84,9 +89,17 @@ export function createLane(run: Run, project: ProjectFolder): Lane {
   return {
     project,
     deliver: (item, onProgress) =>
-      afterNamesakes(item, () =>
-        inSlot(() => withLock((lock) => deliver(run, { project, ledger, lock }, item, onProgress))),
-      ),
+      afterNamesakes(item, async () => {
+        const leaveSlot = await takeDownloadSlot();
+        return withLock((lock) =>
+          deliver(
+            run,
+            { project, ledger, lock, inFilingSlot, onDownloaded: leaveSlot },
+            item,
+            onProgress,
+          ),
+        ).finally(leaveSlot);
+      }),
     async tidy(isWaiting) {
       await assertPresent();
       const workFolder = workFolderOf(project);

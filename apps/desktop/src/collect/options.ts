@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { ConnectionOptions, Transport } from '@sitecairn/api-client';
-import type { RelayItem } from '@sitecairn/contracts';
+import type { KeyedReceipt, RelayItem } from '@sitecairn/contracts';
 import type { ProjectFolder } from '../folder/layout';
 import type { DeliveryRecord } from '../folder/records';
 import type { Problem } from '../problems';
@@ -52,7 +52,7 @@ export interface Run {
   clock: Clock;
   stallMs: number;
   signal: AbortSignal;
-  sendReceipt(item: RelayItem, sha256: string): Promise<void>;
+  sendReceipt(receipt: KeyedReceipt): Promise<void>;
   emit(event: CollectEvent): void;
 }
 

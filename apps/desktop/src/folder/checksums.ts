@@ -46,8 +46,15 @@ export const checksumsFormat: ListFormat = {
     return {
       text: lines.join(''),
       listed,
-      lineFor: (path, { fileName, record, recordSha256 }) =>
-        formatChecksum({ path, sha256: path === fileName ? record.capture.sha256 : recordSha256 }),
+      linesFor: (wanted) =>
+        wanted
+          .map(({ path, entry: { fileName, record, recordSha256 } }) =>
+            formatChecksum({
+              path,
+              sha256: path === fileName ? record.capture.sha256 : recordSha256,
+            }),
+          )
+          .join(''),
     };
   },
 };

@@ -8,7 +8,7 @@ import { type Entry, readEntry, recordedNames } from './records';
 /** What a list names already, and how to add to it in the style that it was saved in. */
 interface Continuation {
   listed: Set<string>;
-  lineFor(path: string, entry: Entry): string;
+  linesFor(wanted: { path: string; entry: Entry }[]): string;
 }
 
 export interface ListFormat {
@@ -50,12 +50,14 @@ export function createDayList(dayFolder: string, format: ListFormat, draftPath: 
     return isText ? format.adopt(new TextDecoder().decode(bytes)) : null;
   }
 
-  function takeNewLines({ listed, lineFor }: Continuation, entries: Entry[]): string[] {
-    return entries.flatMap((entry) => {
-      const paths = format.pathsOf(entry.fileName).filter((each) => !listed.has(each));
-      for (const each of paths) listed.add(each);
-      return paths.map((each) => lineFor(each, entry));
-    });
+  function takeNewLines({ listed, linesFor }: Continuation, entries: Entry[]): string {
+    return linesFor(
+      entries.flatMap((entry) => {
+        const paths = format.pathsOf(entry.fileName).filter((path) => !listed.has(path));
+        for (const path of paths) listed.add(path);
+        return paths.map((path) => ({ path, entry }));
+      }),
+    );
   }
 
   async function takeMissingLines(list: Continuation): Promise<string[]> {
@@ -63,7 +65,7 @@ export function createDayList(dayFolder: string, format: ListFormat, draftPath: 
     for (const name of await recordedNames(dayFolder)) {
       if (format.pathsOf(name).every((each) => list.listed.has(each))) continue;
       const entry = await readEntry(dayFolder, name);
-      if (typeof entry === 'object') lines.push(...takeNewLines(list, [entry]));
+      if (typeof entry === 'object') lines.push(takeNewLines(list, [entry]));
     }
     return lines;
   }
@@ -102,9 +104,9 @@ export function createDayList(dayFolder: string, format: ListFormat, draftPath: 
     return continuation;
   }
 
-  function append(lines: string[]): Promise<void> {
+  function append(lines: string): Promise<void> {
     return withFile(path, 'a', async (file) => {
-      await file.appendFile(lines.join(''));
+      await file.appendFile(lines);
       // Also with no new line: a killed collector may have written it and not flushed it.
       await file.sync();
     });

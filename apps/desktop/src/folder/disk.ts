@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { type FileHandle, mkdir, open, rename } from 'node:fs/promises';
+import { type FileHandle, mkdir, open, rename, stat } from 'node:fs/promises';
+import pMemoize from 'p-memoize';
 import { hasCode } from '../problems';
 
 export const CHUNK_BYTES = 1024 * 1024;
@@ -13,6 +14,12 @@ export async function ifPresent<T>(operation: Promise<T>): Promise<T | null> {
     throw error;
   }
 }
+
+/** Captures under way together ask about the same few paths, and share one answer. */
+export const exists = pMemoize(
+  async (path: string): Promise<boolean> => (await ifPresent(stat(path))) !== null,
+  { cache: false },
+);
 
 export async function withFile<T>(
   path: string,
@@ -36,11 +43,13 @@ export async function hashFile(
   // One buffer for all reads: a stream's fresh ones keep the garbage collector busy.
   const buffer = Buffer.allocUnsafe(Math.min(sizeBytes + 1, CHUNK_BYTES));
   return withFile(path, 'r', async (file) => {
-    for (;;) {
+    for (let left = sizeBytes; ;) {
       signal?.throwIfAborted();
       const { bytesRead } = await file.read(buffer);
-      if (bytesRead === 0) return hash.digest('hex');
       hash.update(buffer.subarray(0, bytesRead));
+      left -= bytesRead;
+      const endsWhereExpected = left === 0 && bytesRead < buffer.length;
+      if (bytesRead === 0 || endsWhereExpected) return hash.digest('hex');
     }
   });
 }

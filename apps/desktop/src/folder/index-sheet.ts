@@ -41,8 +41,8 @@ interface Style {
   lineEnd: string;
 }
 
-function formatRow(cells: Cell[], { delimiter, lineEnd }: Style): string {
-  return stringify([cells], {
+function formatRows(rows: Cell[][], { delimiter, lineEnd }: Style): string {
+  return stringify(rows, {
     delimiter,
     record_delimiter: lineEnd,
     escape_formulas: true,
@@ -75,16 +75,20 @@ export const indexFormat: ListFormat = {
   pathsOf: (fileName) => [fileName],
   adopt(saved) {
     const lineEnd = /\r\n|\r|\n/.exec(saved)?.[0] ?? '\r\n';
-    const text = saved.trim() ? saved : formatRow([...COLUMNS.keys()], { delimiter: ',', lineEnd });
+    const text = saved.trim()
+      ? saved
+      : formatRows([[...COLUMNS.keys()]], { delimiter: ',', lineEnd });
     const header = findHeader(text);
     if (!header) return null;
     const { delimiter, headings } = header;
     return {
       text: BYTE_ORDER_MARK + text + (/[\r\n]$/.test(text) ? '' : lineEnd),
       listed: new Set(text.match(new RegExp(MEDIA_NAME, 'g'))),
-      lineFor: (_path, entry) =>
-        formatRow(
-          headings.map((heading) => CELL_UNDER.get(heading)?.(entry) ?? null),
+      linesFor: (wanted) =>
+        formatRows(
+          wanted.map(({ entry }) =>
+            headings.map((heading) => CELL_UNDER.get(heading)?.(entry) ?? null),
+          ),
           { delimiter, lineEnd },
         ),
     };

@@ -1,6 +1,7 @@
 import { open, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import pLimit from 'p-limit';
+import { inBatches } from '../batches';
 import { Problem, problemOf } from '../problems';
 import { checksumsFormat } from './checksums';
 import { createDayList, type DayList } from './day-list';
@@ -29,7 +30,7 @@ interface Day {
   checksums: DayList;
   wasIndexLocked: boolean;
   /** Entries that arrive during one write share the next, and its flushes. */
-  nextWrite: { entries: Entry[]; done: Promise<void> } | null;
+  commit(...entries: Entry[]): Promise<void>;
 }
 
 function indexLocked(path: string): Problem {
@@ -51,7 +52,7 @@ export function createLedger(project: ProjectFolder, warn: (problem: Problem) =>
       index: createDayList(join(mediaFolder, name), indexFormat, draftPath),
       checksums: createDayList(join(mediaFolder, name), checksumsFormat, draftPath),
       wasIndexLocked: false,
-      nextWrite: null,
+      commit: inBatches<Entry>(inTurn, (entries) => write(name, entries)),
     };
     days.set(name, day);
     return day;
@@ -74,7 +75,6 @@ export function createLedger(project: ProjectFolder, warn: (problem: Problem) =>
   async function write(name: string, entries: Entry[]): Promise<void> {
     const day = dayNamed(name);
     const dayFolder = join(mediaFolder, name);
-    day.nextWrite = null;
     await updateIndex(day, join(dayFolder, INDEX_FILE), entries);
     await day.checksums.update(entries);
     if (entries.length === 0) return;
@@ -83,15 +83,7 @@ export function createLedger(project: ProjectFolder, warn: (problem: Problem) =>
   }
 
   return {
-    commit(name, ...added) {
-      const day = dayNamed(name);
-      if (!day.nextWrite) {
-        const entries: Entry[] = [];
-        day.nextWrite = { entries, done: inTurn(write, name, entries) };
-      }
-      day.nextWrite.entries.push(...added);
-      return day.nextWrite.done;
-    },
+    commit: (name, ...entries) => dayNamed(name).commit(...entries),
     async changedDays() {
       const changed: string[] = [];
       for (const name of (await ifPresent(readdir(mediaFolder))) ?? []) {

@@ -4,7 +4,7 @@ import { hostname } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { hasCode, Problem } from '../problems';
-import { ifPresent } from './disk';
+import { exists, ifPresent } from './disk';
 
 // Each contender writes a claim of its own, then looks for others. That needs no hard link and no
 // exact file time, so it holds on exFAT and network drives, and a dead claim is removed without a race.
@@ -53,7 +53,7 @@ async function tryLock(folder: string): Promise<FolderLock | null> {
   ).unref();
   const lock: FolderLock = {
     async assertHeld() {
-      if (await ifPresent(stat(claim))) return;
+      if (await exists(claim)) return;
       throw new Problem('folder_busy', 'Another collector has taken over this folder.');
     },
     async release() {

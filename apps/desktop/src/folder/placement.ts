@@ -8,7 +8,7 @@ import { type Entry, readEntry } from './records';
 /** Where a name is taken, more of the capture's id goes into it, a group at a time. */
 const ID_LENGTHS = [8, 13, 18, 23, 36];
 
-interface Placement {
+export interface Placement {
   fileName: string;
   /** An earlier attempt saved the file, and it has just been hashed again. */
   isSaved: boolean;
@@ -42,4 +42,15 @@ export async function findPlacement(
     }
   }
   throw new Problem('disk', `Other files in ${dayFolder} hold every name that it could take.`);
+}
+
+/** A quick look for a file that an earlier attempt saved. Missing one only costs a download. */
+export async function findSaved(
+  dayFolder: string,
+  capture: CaptureRecord,
+  signal: AbortSignal,
+): Promise<Placement | null> {
+  if (!(await ifPresent(lstat(join(dayFolder, fileNameOf(capture)))))) return null;
+  const placement = await findPlacement(dayFolder, capture, signal);
+  return placement.isSaved ? placement : null;
 }

@@ -1,5 +1,5 @@
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, opendir, readFile, rm, stat, unlink } from 'node:fs/promises';
+import { mkdir, open, opendir, readdir, readFile, rm, rmdir, stat, unlink } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import pMap from 'p-map';
@@ -43,8 +43,11 @@ export function createDiskStore(directory: string): BlobStore {
   }
 
   async function* list(path: string): AsyncIterable<string> {
-    const folder = await opendir(join(base, path), { bufferSize: 1024 }).catch(nullOn('ENOENT'));
-    for await (const entry of folder ?? []) yield entry.name;
+    const folder = join(base, path);
+    if (path.includes('/')) return yield* (await readdir(folder).catch(nullOn('ENOENT'))) ?? [];
+    // A root may hold millions of names.
+    const root = await opendir(folder, { bufferSize: 1024 }).catch(nullOn('ENOENT'));
+    for await (const entry of root ?? []) yield entry.name;
   }
 
   async function remove(key: string): Promise<void> {
@@ -77,7 +80,8 @@ export function createDiskStore(directory: string): BlobStore {
     async removeFolder(path) {
       // A recursive rm queues every file at once, and all other disk work would wait behind it.
       await pMap(list(path), (name) => remove(`${path}/${name}`), { concurrency: 4 });
-      await rm(join(base, path), { recursive: true, force: true, maxRetries: 2 });
+      const folder = join(base, path);
+      await rmdir(folder).catch(() => rm(folder, { recursive: true, force: true, maxRetries: 2 }));
     },
   };
 }

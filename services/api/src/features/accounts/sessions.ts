@@ -1,8 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import type { MiddlewareHandler } from 'hono';
 import type { Queries } from '../../db/database';
-import { sessions, users } from '../../db/schema';
+import { type Account, sessions, users } from '../../db/schema';
+import { sharedRead } from '../../db/shared-reads';
 import type { Env } from '../../http/routing';
 import type { Services } from '../../services';
 import { DAY_MS, later, MINUTE_MS } from '../../time';
@@ -28,32 +29,30 @@ export async function endSession(db: Queries, tokenHash: string): Promise<void> 
   await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }
 
-export function requireSession({ db, clock }: Services): MiddlewareHandler<Env> {
-  const findSession = db
-    .select({ account: users, expiresAt: sessions.expiresAt })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.ownerId))
-    .where(
-      and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
-        gt(sessions.expiresAt, sql.placeholder('now')),
-      ),
-    )
-    .prepare('find_session');
+const findSession = sharedRead<'tokenHash', Account & { expiresAt: Date }>(
+  'find_session',
+  (db, field) =>
+    db
+      .select({ ...getTableColumns(users), expiresAt: sessions.expiresAt })
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.ownerId))
+      .where(eq(sessions.tokenHash, field('tokenHash'))),
+);
 
+export function requireSession({ db, clock }: Services): MiddlewareHandler<Env> {
   return async (c, next) => {
     const token = /^Bearer +(\S+)$/i.exec(c.req.header('Authorization') ?? '')?.[1];
     if (!token) throw signInEnded();
     const now = clock.now();
     const tokenHash = hashToken(token);
-    const [session] = await findSession.execute({ tokenHash, now });
-    if (!session) throw signInEnded();
+    const session = await findSession(db, { tokenHash });
+    if (!session || session.expiresAt <= now) throw signInEnded();
 
     const expiresAt = later(now, LIFETIME_MS);
     if (expiresAt > later(session.expiresAt, RENEWAL_STEP_MS)) {
       await db.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
     }
-    c.set('account', session.account);
+    c.set('account', session);
     c.set('tokenHash', tokenHash);
     await next();
   };

@@ -8,7 +8,7 @@ const PATIENCE_MS = 5000;
 export async function discardContents(vault: Vault, contentIds: string[]): Promise<void> {
   if (contentIds.length === 0) return;
   await Promise.race([
-    pMap(contentIds, (contentId) => vault.discard(contentId), { concurrency: 2 }),
+    pMap(contentIds, (contentId) => vault.discard(contentId), { concurrency: 8 }),
     delay(PATIENCE_MS, undefined, { ref: false }),
   ]);
 }

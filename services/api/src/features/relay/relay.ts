@@ -1,17 +1,18 @@
-import { idSchema, type RelayItem, type RelayPage } from '@sitecairn/contracts';
+import { idSchema, type KeyedReceipt, type RelayItem, type RelayPage } from '@sitecairn/contracts';
 import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 import { type Account, type Capture, captures } from '../../db/schema';
 import { Refusal } from '../../refusal';
 import type { Services } from '../../services';
 import { resumeFrom } from '../captures/feed';
 import { withLedger } from '../captures/ledger';
-import { byRelayKey, type Lookup } from '../captures/lookups';
+import { byRelayKey, lockByRelayKeys } from '../captures/lookups';
 import { recordView } from '../captures/views';
 import { verifyContent } from '../content/verify';
 import { noteDesktopOnline, requireOwnProject } from '../projects/projects';
 import { isOverdue } from './expiry';
 
 const PAGE_SIZE = 100;
+const DELIVERED: Partial<Capture> = { delivery: 'delivered', lastError: null, keepUntil: null };
 
 function notInRelay(): Refusal {
   return new Refusal(
@@ -21,9 +22,8 @@ function notInRelay(): Refusal {
 }
 
 /** Keys are opaque to clients, so one of the wrong shape is unknown rather than malformed. */
-function byKey(key: string): Lookup {
-  if (!idSchema.safeParse(key).success) throw notInRelay();
-  return byRelayKey(key);
+function relayKeyOf(key: string): string | null {
+  return idSchema.safeParse(key).data ?? null;
 }
 
 function isWaiting(now: Date): SQL | undefined {
@@ -75,31 +75,13 @@ export async function loadRelayItem(
   ownerId: string,
   key: string,
 ): Promise<Capture> {
-  const capture = await byKey(key)(db, ownerId);
+  const relayKey = relayKeyOf(key);
+  const capture = relayKey ? await byRelayKey(relayKey)(db, ownerId) : undefined;
   if (capture?.delivery !== 'staged' || isOverdue(capture, clock.now())) throw notInRelay();
   return capture;
 }
 
-/** A matching receipt counts even if the item expired during the download: the computer has the file. */
-export async function confirmReceipt(
-  services: Services,
-  ownerId: string,
-  key: string,
-  sha256: string,
-): Promise<void> {
-  const capture = await withLedger(services, ownerId, async ({ find, change, now }) => {
-    const found = await find(byKey(key));
-    if (!found) throw notInRelay();
-    if (found.sha256 !== sha256 || found.delivery === 'delivered') return found;
-    return change(found, {
-      delivery: 'delivered',
-      deliveredAt: now,
-      lastError: null,
-      keepUntil: null,
-    });
-  });
-  if (capture.sha256 === sha256) return;
-
+async function refuseDigest(services: Services, capture: Capture): Promise<never> {
   // This node may still hold a hash from the upload, which says nothing about the store today.
   services.hashes.forget(capture);
   const damage = capture.delivery === 'staged' && (await verifyContent(services, capture));
@@ -109,4 +91,35 @@ export async function confirmReceipt(
       ? "The server's copy was damaged. The phone has been asked to send it again."
       : "The saved file does not match the capture's digest. Download it again.",
   );
+}
+
+/**
+ * Each matching receipt counts, even if its item expired during the download: the computer has the
+ * file. The first that does not match is then refused.
+ */
+export async function confirmReceipts(
+  services: Services,
+  ownerId: string,
+  receipts: KeyedReceipt[],
+): Promise<void> {
+  const keys = receipts.map(({ key }) => relayKeyOf(key));
+  const [refused] = await withLedger(services, ownerId, async ({ tx, change, now }) => {
+    const rows = await lockByRelayKeys(
+      tx,
+      ownerId,
+      keys.filter((key) => key !== null),
+    );
+    const byKey = new Map(rows.map((capture) => [capture.relayKey, capture]));
+    const unmatched: (Capture | 'unknown')[] = [];
+    for (const { key, sha256 } of receipts) {
+      const capture = byKey.get(relayKeyOf(key));
+      if (capture?.sha256 !== sha256) unmatched.push(capture ?? 'unknown');
+      else if (capture.delivery !== 'delivered') {
+        byKey.set(capture.relayKey, await change(capture, { ...DELIVERED, deliveredAt: now }));
+      }
+    }
+    return unmatched;
+  });
+  if (refused === 'unknown') throw notInRelay();
+  if (refused) await refuseDigest(services, refused);
 }

@@ -1,6 +1,11 @@
 import { createRoute } from '@hono/zod-openapi';
-import { deliveryReceiptSchema, idSchema, relayPageSchema } from '@sitecairn/contracts';
-import { z } from 'zod';
+import {
+  deliveryReceiptSchema,
+  idSchema,
+  receiptListSchema,
+  relayPageSchema,
+} from '@sitecairn/contracts';
+import * as z from 'zod';
 import {
   type App,
   changeCursorSchema,
@@ -13,7 +18,7 @@ import {
 } from '../../http/routing';
 import type { Services } from '../../services';
 import { sendContent } from '../content/download';
-import { confirmReceipt, listRelay, loadRelayItem } from './relay';
+import { confirmReceipts, listRelay, loadRelayItem } from './relay';
 
 const keyParams = z.object({ key: z.string() });
 const relayQuery = z.object({
@@ -60,12 +65,22 @@ export function relayRoutes(app: App, services: Services): void {
       responses: emptyReply,
     }),
     async (c) => {
-      await confirmReceipt(
-        services,
-        c.var.account.id,
-        c.req.valid('param').key,
-        c.req.valid('json').sha256,
-      );
+      const receipt = { ...c.req.valid('param'), ...c.req.valid('json') };
+      await confirmReceipts(services, c.var.account.id, [receipt]);
+      return c.body(null, 204);
+    },
+  );
+
+  app.openapi(
+    createRoute({
+      method: 'post',
+      path: '/relay/received',
+      summary: 'Confirm several saved files',
+      request: { body: jsonBody(receiptListSchema) },
+      responses: emptyReply,
+    }),
+    async (c) => {
+      await confirmReceipts(services, c.var.account.id, c.req.valid('json').receipts);
       return c.body(null, 204);
     },
   );
