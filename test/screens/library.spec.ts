@@ -57,6 +57,23 @@ test('filters count and show one state, and a refile says what it could not move
   expect(stayed).toMatchObject([{ state: 'staged', projectId: harbour.id }]);
 });
 
+test('a long refile shows how far it has got', async ({ page, phone, projects: [project] }) => {
+  await phone.seed({ type: 'audio', count: 110 });
+  await phone.evaluate(({ ports: { records } }) => {
+    const { set } = records;
+    const resumed = new Promise((resume) => addEventListener('resume-writing', resume));
+    let written = 0;
+    records.set = (...row) => (++written > 100 ? resumed.then(() => set(...row)) : set(...row));
+  });
+  await openTab(page, 'Library');
+  await button(page, 'File all').click();
+  await page.getByRole('radio', { name: project.name }).click();
+  await expectShown(page, '100 of 110');
+  await inspect(page, 'picker-moving');
+  await page.evaluate(() => dispatchEvent(new Event('resume-writing')));
+  await expectShown(page, '110 captures moved.');
+});
+
 test('a large library draws few rows, shown or hidden, and keeps its place', async ({
   page,
   phone,

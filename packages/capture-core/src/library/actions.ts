@@ -18,7 +18,12 @@ export interface RefileResult {
 export interface LibraryActions {
   /** Hashes the file again, and compares that with the digest from when it was captured. */
   verify(capture: Capture): Promise<Verdict>;
-  refile(ids: readonly string[], projectId: string): Promise<RefileResult>;
+  /** `onProgress` hears how many have been dealt with, moved or not. */
+  refile(
+    ids: readonly string[],
+    projectId: string,
+    onProgress?: (done: number) => void,
+  ): Promise<RefileResult>;
   retry(ids: readonly string[]): Promise<void>;
   /** Rejects unless the capture is delivered, or the server confirms now that it is backed up. */
   deleteLocal(capture: Capture): Promise<void>;
@@ -66,11 +71,23 @@ export function createLibraryActions(
     scope.run(diskSpace.check);
   }
 
-  async function refile(ids: readonly string[], projectId: string): Promise<RefileResult> {
+  async function refile(
+    ids: readonly string[],
+    projectId: string,
+    onProgress?: (done: number) => void,
+  ): Promise<RefileResult> {
     const to = projects.filingFor(projectId);
-    const captures = await mapInBatches(ids, (id) =>
-      library.apply(id, { type: 'refiled', to }, { type: 'project_confirmed' }),
-    );
+    let done = 0;
+    const captures = await mapInBatches(ids, async (id) => {
+      const capture = await library.apply(
+        id,
+        { type: 'refiled', to },
+        { type: 'project_confirmed' },
+      );
+      done += 1;
+      onProgress?.(done);
+      return capture;
+    });
     const moved = captures.filter((capture) => capture.projectId === projectId).length;
     return { moved, refused: ids.length - moved };
   }
@@ -92,7 +109,7 @@ export function createLibraryActions(
   // Closing the account waits for each change, so none writes over a reopened or erased library.
   return {
     verify,
-    refile: (ids, projectId) => scope.track(refile(ids, projectId)),
+    refile: (...asked) => scope.track(refile(...asked)),
     retry: (ids) => scope.track(retry(ids)),
     deleteLocal: (capture) => scope.track(deleteLocal(capture)),
     freeUpSpace: () => scope.track(freeUpSpace()),

@@ -1,16 +1,20 @@
 import type { RefileResult } from '@sitecairn/capture-core';
-import { spacing } from '@sitecairn/design-tokens';
+import { sizes, spacing } from '@sitecairn/design-tokens';
 import { useMutation } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { Meter } from '../../components/ProgressBar';
 import { TextField } from '../../components/TextField';
 import { useApp } from '../../hooks/useApp';
 import { joinSentences } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { ProjectList } from './ProjectList';
 import { Sheet } from './Sheet';
+
+/** A move of fewer captures is over before a count could be read. */
+const PROGRESS_STEP = 100;
 
 function refileSentence(t: TFunction, { moved, refused }: RefileResult): string {
   return joinSentences(
@@ -36,6 +40,8 @@ export function ProjectPickerScreen({
     return others.length === 0 ? only : undefined;
   });
 
+  const [done, setDone] = useState(0);
+
   const close = useCallback(() => {
     if (navigation.isFocused()) navigation.goBack();
   }, [navigation]);
@@ -43,13 +49,16 @@ export function ProjectPickerScreen({
   const { isPending, mutate, variables } = useMutation({
     async mutationFn(projectId: string) {
       if (!refile) return settings.setActiveProject(projectId);
-      const result = await actions.refile(refile, projectId);
+      const result = await actions.refile(refile, projectId, (count) => {
+        if (count % PROGRESS_STEP === 0) setDone(count);
+      });
       selection.end();
       toasts.show(refileSentence(t, result), result.refused > 0 ? 'problem' : 'done');
     },
     // The keyboard would hide the toast of a failure.
     onMutate: () => Keyboard.dismiss(),
     onSuccess: close,
+    onSettled: () => setDone(0),
   });
 
   const choose = useCallback(
@@ -62,16 +71,25 @@ export function ProjectPickerScreen({
   return (
     <Sheet title={t(refile ? 'picker.refileTitle' : 'picker.title')} onClose={close}>
       <View style={styles.search}>
-        <TextField
-          role="searchbox"
-          icon="search"
-          label={t('picker.search')}
-          placeholder={t('picker.search')}
-          value={search}
-          onChangeText={setSearch}
-          autoCorrect={false}
-          enterKeyHint="search"
-        />
+        {refile && done > 0 ? (
+          <Meter
+            label={t('picker.moving')}
+            figure={t('picker.progress', { done, total: refile.length })}
+            value={done}
+            total={refile.length}
+          />
+        ) : (
+          <TextField
+            role="searchbox"
+            icon="search"
+            label={t('picker.search')}
+            placeholder={t('picker.search')}
+            value={search}
+            onChangeText={setSearch}
+            autoCorrect={false}
+            enterKeyHint="search"
+          />
+        )}
       </View>
       <ProjectList
         search={listedSearch}
@@ -84,5 +102,10 @@ export function ProjectPickerScreen({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.tight },
+  search: {
+    justifyContent: 'center',
+    minHeight: sizes.touch + spacing.tight,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.tight,
+  },
 });
