@@ -7,7 +7,7 @@ import {
   TEMPORARY_PROJECT_ID,
   whyNotRefile,
 } from '@sitecairn/capture-core';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { sample } from '../harness/node-ports';
 import type { HeadlessPhone } from '../harness/phone';
 import { isCreate, launchCopyOf, sha256Of, test } from './fixtures';
@@ -225,6 +225,39 @@ test('a queued capture whose file has gone says so', async ({ phone }) => {
     localFile: 'missing',
   });
 });
+
+test.for(['the screens are idle', 'a second has passed'])(
+  'the library is first read once %s',
+  async (moment, { phone }) => {
+    const capture = await phone.shoot();
+    await phone.quit();
+    const waiting = new Map<string, () => void>();
+    const { activity, clock, records } = phone.ports;
+    const keys = vi.fn(records.keys);
+    const core = createCore({
+      ...phone.ports,
+      records: { ...records, keys },
+      activity: { ...activity, whenIdle: (run) => waiting.set('the screens are idle', run) },
+      clock: {
+        ...clock,
+        after(delayMs, run) {
+          if (delayMs !== 1000 || waiting.size > 0) return clock.after(delayMs, run);
+          waiting.set('a second has passed', run);
+          return () => {};
+        },
+      },
+    });
+
+    await core.start();
+    const session = core.session.getState();
+    if (session.status !== 'signed_in') throw new Error('The sign-in was not kept.');
+    expect(keys).not.toHaveBeenCalled();
+    waiting.get(moment)!();
+    await session.account.launched;
+    expect(session.account.library.get(capture.id)?.sha256).toBe(capture.sha256);
+    await core.stop();
+  },
+);
 
 test('the camera is ready without waiting for 10,000 captures', async ({ phone }) => {
   const { records } = phone.ports;

@@ -101,6 +101,7 @@ export function createHardware({ home, baseUrl, clockSpeed }: HardwareOptions) {
     network: { uploadSlots: UPLOAD_SLOTS, watch: handles.network.watch },
     activity: {
       watchForeground: handles.foreground.watch,
+      whenIdle: (run) => run(),
       keepAwake() {
         const hold = {};
         handles.awakeHolds.add(hold);

@@ -23,6 +23,7 @@ export const activity: AppActivity = {
     onChange(foreground.getState());
     return foreground.subscribe((onScreen) => onChange(onScreen));
   },
+  whenIdle: (run) => requestIdleCallback(run),
   // A tab runs on in the background unasked.
   keepAwake: () => () => {},
 };

@@ -82,6 +82,7 @@ Object.defineProperties(globalThis, {
   },
   // Without it, react-native-get-random-values believes that it runs in a remote debugger.
   nativeCallSyncHook: { value: () => undefined },
+  requestIdleCallback: { value: (run: () => void) => setTimeout(run) },
   // Hermes has none.
   crypto: { value: undefined, writable: true },
 });

@@ -15,6 +15,7 @@ import { recoverLibrary } from '../recovery/recovery';
 import { openRecoveryLog, type RecoveryReport } from '../recovery/report';
 import { createLive, type Live } from '../support/live';
 import { createScope } from '../support/scope';
+import { SECOND } from '../support/time';
 import { createWatchPrompt, type WatchPrompt } from '../watch/project-prompt';
 import { createWatchInbox } from '../watch/inbox';
 import { recordsOf } from './account-storage';
@@ -55,6 +56,19 @@ export interface OpenAccount {
   close(): Promise<void>;
 }
 
+const LONGEST_HEAD_START_MS = SECOND;
+
+/** Reading thousands of rows would otherwise compete with drawing the first screen. */
+function letShutterGoFirst({ activity, clock }: Phone): Promise<void> {
+  return new Promise((resolve) => {
+    const cancel = clock.after(LONGEST_HEAD_START_MS, resolve);
+    activity.whenIdle(() => {
+      cancel();
+      resolve();
+    });
+  });
+}
+
 export async function openAccount(phone: Phone, api: ApiClient, user: User): Promise<OpenAccount> {
   const records = recordsOf(user.id, phone.records);
   const scope = createScope(phone);
@@ -91,6 +105,7 @@ export async function openAccount(phone: Phone, api: ApiClient, user: User): Pro
   const recover = (): Promise<boolean> => recoverLibrary(parts, recovery, intake.hasStarted);
 
   async function launch(): Promise<void> {
+    await letShutterGoFirst(phone);
     await scope.persist(() => library.load(scope.signal));
     outbox.start();
     await recover();

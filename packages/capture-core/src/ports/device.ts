@@ -32,6 +32,8 @@ export interface AppActivity {
   watchForeground(onChange: (foreground: boolean) => void): Release;
   /** Asks the system to let the app run in the background. Holds may overlap. */
   keepAwake(): Release;
+  /** Calls back once the screens have nothing left to draw. It may never do so in the background. */
+  whenIdle(run: () => void): void;
 }
 
 export interface LocationFix {
