@@ -101,3 +101,15 @@ test('a part reads none of the segments before it', async () => {
   });
   expect(read).toBeLessThan(2);
 });
+
+test("completing a photo reads none of a long video's segments", async () => {
+  const { id } = await owner.client.createUpload(owner.shoot(0, { sizeBytes: 2 ** 30 }).record);
+  await api.query(
+    `insert into segments
+     select content_id, n * ${PART}, (n + 1) * ${PART}, n, n * ${PART}
+     from captures, generate_series(0, 9999) n where upload_id = $1`,
+    [id],
+  );
+  await api.query('analyze segments');
+  expect(await rowsRead('segments', () => owner.stage(owner.shoot()))).toBeLessThan(10);
+});

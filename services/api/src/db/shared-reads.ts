@@ -9,8 +9,9 @@ interface Select<Row> extends PromiseLike<Row[]> {
 }
 
 /**
- * A read of one row. Those asked for in one turn of the event loop share a statement, since sending
- * one costs more than finding its row. `select` gets each field of the key as SQL text.
+ * A read of one row by a unique key, whose fields `select` gets as SQL text. Reads asked for in one
+ * turn of the event loop share a statement, since sending one costs more than finding its row. The
+ * planner never sees the keys, so a key that can match many rows would get a bad plan.
  */
 export function sharedRead<Field extends string, Row>(
   name: string,

@@ -1,6 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { prepared } from '../../db/database';
 import { type Capture, segments } from '../../db/schema';
-import { sharedRead } from '../../db/shared-reads';
 import type { Storage } from '../../storage';
 import { later } from '../../time';
 import { isPromised, RETENTION_MS } from '../captures/claims';
@@ -15,11 +15,11 @@ interface Stocktake {
   unrecorded: string[];
 }
 
-const blobNames = sharedRead<'contentId', { names: string[] | null }>('blob_names', (db, field) =>
+const blobNames = prepared('blob_names', (db) =>
   db
-    .select({ names: sql<string[] | null>`json_agg(${segments.blobName})`.as('names') })
+    .select({ name: segments.blobName })
     .from(segments)
-    .where(eq(segments.contentId, sql`${field('contentId')}::uuid`)),
+    .where(eq(segments.contentId, sql.placeholder('contentId'))),
 );
 
 export async function takeStock(
@@ -27,7 +27,8 @@ export async function takeStock(
   { contentId }: Capture,
 ): Promise<Stocktake> {
   // Rows first: a blob is written before its row, so every row read here has had its blob.
-  const recorded = new Set((await blobNames(db, { contentId }))?.names);
+  const rows = await blobNames(db).execute({ contentId });
+  const recorded = new Set(rows.map(({ name }) => name));
   const stored = await vault.names(contentId);
   return {
     absent: [...recorded].filter((name) => !stored.has(name)),
