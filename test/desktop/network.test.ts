@@ -120,6 +120,33 @@ test('the refusal of one receipt in a shared call is put down to that capture al
   expectDayToHold(project.dayFolder, captures);
 });
 
+test('a shared call that fails is tried again after a pause, not at once for each receipt', async () => {
+  const office = await openOffice();
+  const project = await office.addProject();
+  await Promise.all(Array.from({ length: 12 }, () => project.stage()));
+  void office.link.once(({ path }) => path === '/relay/received', { path: '/uploads' });
+
+  const { delivered, problems, pauses } = await office.collectHere();
+  expect([delivered, ...new Set(problems), ...new Set(pauses)]).toEqual([12, 'server', 250]);
+});
+
+test('a slow answer about a damaged download holds up no good receipt', async () => {
+  const office = await openOffice();
+  const project = await office.addProject();
+  const damaged = await project.stage();
+  const sound = await Promise.all(Array.from({ length: 20 }, () => project.stage()));
+  const [{ key }] = await office.double.listRelay();
+  const soundFirst = expect.poll(office.waitingIds).toEqual([damaged.captureId]);
+  void office.link.once(({ path }) => path.endsWith(key), { reply: { kind: 'flip', atByte: 7 } });
+  const reportedAlone = office.link.once(({ path }) => path === `/relay/${key}/received`, {
+    holdReply: Promise.allSettled([soundFirst]),
+  });
+
+  const [outcome] = await Promise.all([office.collectHere(), soundFirst, reportedAlone]);
+  expect(outcome).toMatchObject({ delivered: 21, problems: ['integrity'] });
+  expectDayToHold(project.dayFolder, [damaged, ...sound]);
+});
+
 test('photos arrive while a long video is still downloading', async () => {
   const office = await openOffice();
   const project = await office.addProject();

@@ -4,7 +4,7 @@ import { createApiClient, createTransport } from '@sitecairn/api-client';
 import { problemOf } from '../problems';
 import { delayAfter, TRIES_WHEN_ONCE } from './backoff';
 import { type CollectOptions, type CollectOutcome, type Run, systemClock } from './options';
-import { createReceiptSender } from './receipts';
+import { createReceipts } from './receipts';
 import { createWorkload } from './workload';
 
 const STALL_MS = 30_000;
@@ -35,7 +35,7 @@ export async function collect(options: CollectOptions): Promise<CollectOutcome> 
     clock: options.clock ?? systemClock,
     stallMs,
     signal,
-    sendReceipt: createReceiptSender(api, { signal, timeout: stallMs }),
+    receipts: createReceipts(api, { signal, timeout: stallMs }),
     emit: (event) => options.onEvent?.(event),
   };
   const workload = createWorkload(run, once);

@@ -1,6 +1,5 @@
 import { rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { isRefusal } from '@sitecairn/api-client';
 import { dayOf, type RelayItem } from '@sitecairn/contracts';
 import type { LimitFunction } from 'p-limit';
 import { exists, hashFile, makeFolder } from '../folder/disk';
@@ -17,8 +16,7 @@ interface Destination {
   project: ProjectFolder;
   ledger: Ledger;
   lock: FolderLock;
-  /** Lets the next download start while this one is filed and confirmed. */
-  onDownloaded(): void;
+  leaveDownloadSlot(): void;
   inFilingSlot: LimitFunction;
 }
 
@@ -49,7 +47,7 @@ async function makeDayFolder(dayFolder: string): Promise<void> {
  */
 export async function deliver(
   run: Run,
-  { project, ledger, lock, onDownloaded, inFilingSlot }: Destination,
+  { project, ledger, lock, leaveDownloadSlot, inFilingSlot }: Destination,
   item: RelayItem,
   onProgress: (receivedBytes: number) => void,
 ): Promise<string> {
@@ -64,10 +62,7 @@ export async function deliver(
     const sha256 = await hashFile(partPath, capture.sizeBytes, signal);
     if (sha256 !== capture.sha256) {
       await rm(partPath, { force: true });
-      // The server refuses this digest and checks its own copy. If that is bad, the phone resends.
-      await run.sendReceipt({ key, sha256 }).catch((error: unknown) => {
-        if (!isRefusal(error, 'integrity')) throw error;
-      });
+      await run.receipts.reportMismatch({ key, sha256 });
       throw new Problem('integrity', 'The download did not match its digest and was discarded.');
     }
     // Only now: a download can take hours, and someone may use a name meanwhile.
@@ -87,10 +82,13 @@ export async function deliver(
 
   const saved = await findSaved(dayFolder, capture, signal);
   if (!saved) await download(run, item, partPath, onProgress);
-  onDownloaded();
-  const entry = await inFilingSlot(async () => file(saved ?? (await placeDownload())));
+  const entry = await inFilingSlot(async () => {
+    // No sooner, or unfiled downloads would pile up on a slow drive.
+    leaveDownloadSlot();
+    return file(saved ?? (await placeDownload()));
+  });
   await ledger.commit(day, entry);
   await lock.assertHeld();
-  await run.sendReceipt({ key, sha256: capture.sha256 });
+  await run.receipts.confirm({ key, sha256: capture.sha256 });
   return join(dayFolder, entry.fileName);
 }

@@ -90,15 +90,15 @@ export function createLane(run: Run, project: ProjectFolder): Lane {
     project,
     deliver: (item, onProgress) =>
       afterNamesakes(item, async () => {
-        const leaveSlot = await takeDownloadSlot();
+        const leaveDownloadSlot = await takeDownloadSlot();
         return withLock((lock) =>
           deliver(
             run,
-            { project, ledger, lock, inFilingSlot, onDownloaded: leaveSlot },
+            { project, ledger, lock, inFilingSlot, leaveDownloadSlot },
             item,
             onProgress,
           ),
-        ).finally(leaveSlot);
+        ).finally(leaveDownloadSlot);
       }),
     async tidy(isWaiting) {
       await assertPresent();

@@ -1,9 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { ConnectionOptions, Transport } from '@sitecairn/api-client';
-import type { KeyedReceipt, RelayItem } from '@sitecairn/contracts';
+import type { RelayItem } from '@sitecairn/contracts';
 import type { ProjectFolder } from '../folder/layout';
 import type { DeliveryRecord } from '../folder/records';
 import type { Problem } from '../problems';
+import type { Receipts } from './receipts';
 
 export type CollectEvent =
   /** The server has answered, for the first time or after a failure. */
@@ -52,7 +53,7 @@ export interface Run {
   clock: Clock;
   stallMs: number;
   signal: AbortSignal;
-  sendReceipt(receipt: KeyedReceipt): Promise<void>;
+  receipts: Receipts;
   emit(event: CollectEvent): void;
 }
 
