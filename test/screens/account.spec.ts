@@ -186,3 +186,40 @@ test('an account is deleted only once each undelivered capture is shared or disc
   await expectShown(page, 'Your account was deleted');
   await expect(account.client.getUser()).rejects.toMatchObject({ code: 'unauthorized' });
 });
+
+test('a library that is still being read is never taken for an empty one', async ({
+  page,
+  phone,
+  api,
+  account,
+}) => {
+  await api.subscribe(account);
+  await account.client.setConsent({ assistantConsent: true });
+  await phone.open();
+  await phone.seed({ type: 'audio', count: 2 });
+  await page.addInitScript(() => {
+    const resumed = new Promise((resume) => addEventListener('resume-reading', resume));
+    Object.defineProperty(window, 'standIns', {
+      configurable: true,
+      set(value: Window['standIns']) {
+        const { keys } = value.ports.records;
+        value.ports.records.keys = () => resumed.then(keys);
+        Object.defineProperty(window, 'standIns', { value });
+      },
+    });
+  });
+  await page.reload();
+
+  await openTab(page, 'Settings');
+  await expect(button(page, 'Free up space')).toContainText('Loading');
+  await button(page, 'Sign out').click();
+  await expectShown(page, 'Some captures may not have been delivered yet.');
+  await inspect(page, 'settings-sign-out-uncounted');
+  await confirm(page, 'Cancel');
+
+  await button(page, 'Assistant & calendar').click();
+  await button(page, 'Open assistant').click();
+  await button(page, 'What is not delivered yet?').click();
+  await page.evaluate(() => dispatchEvent(new Event('resume-reading')));
+  await expect(page.getByRole('log')).toContainText('2 captures held');
+});

@@ -130,7 +130,7 @@ export async function openAccount(phone: Phone, api: ApiClient, user: User): Pro
       notices,
       watchPrompt,
       cloud: createCloudFiles(parts),
-      assistant: createAssistant(parts),
+      assistant: createAssistant(parts, launched),
       launched,
     },
     async freeze(task) {

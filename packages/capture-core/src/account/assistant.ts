@@ -7,12 +7,17 @@ export interface Assistant {
   getCalendar(): Promise<Calendar>;
 }
 
-export function createAssistant({ api, clock, library, profile }: AccountParts): Assistant {
+export function createAssistant(
+  { api, clock, library, profile }: AccountParts,
+  launched: Promise<void>,
+): Assistant {
   /** Asking again after a lost reply keeps the id, so the question is not charged twice. */
   const unanswered = new Map<string, string>();
 
   return {
     async ask(text) {
+      // Until then, the counts would say that nothing waits on this phone.
+      await launched;
       const requestId = unanswered.get(text) ?? uuid();
       unanswered.set(text, requestId);
       const { held, queued } = library.summary.getState().byState;

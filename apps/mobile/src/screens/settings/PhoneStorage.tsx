@@ -18,6 +18,8 @@ export function PhoneStorage(): ReactNode {
   const free = useShown(core.space, ({ freeBytes }) =>
     freeBytes === null ? null : format.bytes(freeBytes),
   );
+  const freeable =
+    count > 0 ? t('settings.freeUp.caption', { count, size }) : t('settings.freeUp.nothing');
 
   return (
     <Section title={t('settings.phone')}>
@@ -38,9 +40,7 @@ export function PhoneStorage(): ReactNode {
         <ActionRow
           icon="freeUp"
           title={t('settings.freeUp.title')}
-          caption={
-            count > 0 ? t('settings.freeUp.caption', { count, size }) : t('settings.freeUp.nothing')
-          }
+          caption={used ? freeable : t('common.loading')}
           disabled={count === 0}
           busy={busy}
           onPress={ask}

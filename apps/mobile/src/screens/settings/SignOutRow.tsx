@@ -11,9 +11,10 @@ export function SignOutRow(): ReactNode {
   const signOut = useMutation({ mutationFn: () => core.signOut() });
 
   function ask(): void {
-    const { total, byState } = account.library.summary.getState();
+    const { loaded, total, byState } = account.library.summary.getState();
     const undelivered = total - byState.delivered;
     const body = joinSentences(
+      !loaded && t('settings.signOut.uncounted'),
       undelivered > 0 && t('settings.signOut.undelivered', { count: undelivered }),
       account.intake.getState().recording && t('settings.signOut.recording'),
       t('settings.signOut.effect'),
