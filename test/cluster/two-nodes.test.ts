@@ -35,6 +35,8 @@ test('an upload that alternates between two nodes survives the death of one', as
 
   await alternate(0, 10, doomed);
   await owner.startPut(id, 10 * 16, MAX_BODY_BYTES, mebibyte(10).subarray(0, 3 * PART), doomed.url);
+  // A later request that has had its answer shows that the node is at work on that one.
+  await clientOf(doomed).getUpload(id);
   await doomed.kill();
   expect((await owner.client.getUpload(id)).receivedBytes).toBe(10 * MAX_BODY_BYTES);
 
