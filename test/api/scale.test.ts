@@ -1,22 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, expect, test } from 'vitest';
-import { DAY_MS } from '../harness/api';
+import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { DAY_MS, startTestApi } from '../harness/api';
 import { seedCaptures, seedStrangers } from '../harness/api-seed';
-import { JPEG, newSubscriber, type Owner, PART, useApi } from './support';
+import { JPEG, newOwner, newSubscriber, type Owner, PART, useApi } from './support';
 
 const OWN_ROWS = 2000;
-const api = useApi();
+const seeded = useApi();
 let owner: Owner;
 
 beforeAll(async () => {
-  owner = await newSubscriber(api);
+  owner = await newSubscriber(seeded);
   await owner.client.setConsent({ assistantConsent: true, calendarConsent: true });
-  await seedCaptures(api, [owner.project.id], OWN_ROWS);
-  await seedStrangers(api, 100, 300);
+  await seedCaptures(seeded, [owner.project.id], OWN_ROWS);
+  await seedStrangers(seeded, 100, 300);
 });
 
 /** Counts rows, not time. PostgreSQL publishes a connection's counts for certain only when it ends. */
-async function rowsRead(table: string, work: () => Promise<unknown>) {
+async function rowsRead(table: string, work: () => Promise<unknown>, api = seeded) {
   async function total() {
     await api.stop();
     const others =
@@ -72,8 +72,8 @@ test("a capture's whole life and the purge read only the rows that they are abou
     await client.deleteBackup(captureId);
     await client.removeProject(projectId);
     await owner.stage(shoot());
-    api.clock.advance(31 * DAY_MS);
-    expect((await api.purge()).expired).toBe(1);
+    seeded.clock.advance(31 * DAY_MS);
+    expect((await seeded.purge()).expired).toBe(1);
   });
   expect(read).toBeGreaterThan(0);
   expect(read).toBeLessThan(200);
@@ -104,12 +104,31 @@ test('a part reads none of the segments before it', async () => {
 
 test("completing a photo reads none of a long video's segments", async () => {
   const { id } = await owner.client.createUpload(owner.shoot(0, { sizeBytes: 2 ** 30 }).record);
-  await api.query(
+  await seeded.query(
     `insert into segments
      select content_id, n * ${PART}, (n + 1) * ${PART}, n, n * ${PART}
      from captures, generate_series(0, 9999) n where upload_id = $1`,
     [id],
   );
-  await api.query('analyze segments');
+  await seeded.query('analyze segments');
   expect(await rowsRead('segments', () => owner.stage(owner.shoot()))).toBeLessThan(10);
+});
+
+test.each([
+  ['no statistics', 'select'],
+  ['the statistics of one capture', 'analyze'],
+])("with %s, a capture's way through reads no other's rows", async (_, gather) => {
+  const fresh = await startTestApi();
+  onTestFinished(fresh.close);
+  const { download, deliver, shoot, stage } = await newOwner(fresh);
+  await stage(shoot());
+  await fresh.query(gather);
+  const count = 40;
+  async function sendMany() {
+    for (const shot of Array.from({ length: count }, () => shoot())) {
+      await download(await stage(shot));
+      await deliver(shot);
+    }
+  }
+  expect((await rowsRead('captures', sendMany, fresh)) / count).toBeLessThan(25);
 });

@@ -202,7 +202,7 @@ export const captures = pgTable(
     auditDueAt: timestamp(ZONED),
   },
   (table) => [
-    uniqueIndex('captures_by_owner').on(table.ownerId, table.captureId),
+    uniqueIndex('captures_by_capture').on(table.captureId, table.ownerId),
     index('captures_feed').on(table.ownerId, table.lastChange),
     index('captures_by_project').on(table.projectId, table.day),
     index('captures_relay')

@@ -2,7 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { eq, getTableColumns } from 'drizzle-orm';
 import type { MiddlewareHandler } from 'hono';
 import type { Queries } from '../../db/database';
-import { type Account, sessions, users } from '../../db/schema';
+import { sessions, users } from '../../db/schema';
 import { sharedRead } from '../../db/shared-reads';
 import type { Env } from '../../http/routing';
 import type { Services } from '../../services';
@@ -29,14 +29,12 @@ export async function endSession(db: Queries, tokenHash: string): Promise<void> 
   await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }
 
-const findSession = sharedRead<'tokenHash', Account & { expiresAt: Date }>(
-  'find_session',
-  (db, field) =>
-    db
-      .select({ ...getTableColumns(users), expiresAt: sessions.expiresAt })
-      .from(sessions)
-      .innerJoin(users, eq(users.id, sessions.ownerId))
-      .where(eq(sessions.tokenHash, field('tokenHash'))),
+const findSession = sharedRead('find_session', { tokenHash: 'text' }, (db, { tokenHash }) =>
+  db
+    .select({ ...getTableColumns(users), expiresAt: sessions.expiresAt })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.ownerId))
+    .where(eq(sessions.tokenHash, tokenHash)),
 );
 
 export function requireSession({ db, clock }: Services): MiddlewareHandler<Env> {

@@ -6,6 +6,7 @@ import {
 } from '@sitecairn/contracts';
 import { and, count, desc, eq, type SQL, sql, sum } from 'drizzle-orm';
 import * as z from 'zod';
+import { belongsTo } from '../../db/database';
 import { captures, projects, thumbnails } from '../../db/schema';
 import { NOT_A_CURSOR } from '../../http/routing';
 import { Refusal } from '../../refusal';
@@ -30,8 +31,10 @@ interface FileQuery {
   after?: z.output<typeof fileCursorSchema>;
 }
 
+const isStored = eq(captures.backup, 'stored');
+
 function storedFor(ownerId: string): SQL | undefined {
-  return and(eq(captures.ownerId, ownerId), eq(captures.backup, 'stored'));
+  return and(eq(captures.ownerId, ownerId), isStored);
 }
 
 async function selectFiles(services: Services, where: SQL | undefined): Promise<CloudFile[]> {
@@ -79,7 +82,7 @@ export async function getCloudFile(
 ): Promise<CloudFile> {
   const [file] = await selectFiles(
     services,
-    and(storedFor(ownerId), eq(captures.captureId, captureId)),
+    and(eq(captures.captureId, captureId), belongsTo(captures, ownerId), isStored),
   );
   if (!file) throw new Refusal('not_found', 'This capture is not backed up.');
   return file;

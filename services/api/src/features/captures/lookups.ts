@@ -1,45 +1,41 @@
-import { and, eq, inArray, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import { prepared, type Queries } from '../../db/database';
+import { and, type Column, eq, inArray, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { belongsTo, prepared, type Queries } from '../../db/database';
 import { type Capture, captures } from '../../db/schema';
 import { sharedRead } from '../../db/shared-reads';
 
 /** Finds one of an account's captures. */
 export type Lookup = (db: Queries, ownerId: string, lock?: 'lock') => Promise<Capture | undefined>;
 
-type Where = (id: SQL, owner: SQL) => SQL | undefined;
-
-// No index serves this test, so no cached plan can come to walk all of the owner's captures.
-const isOwn = (owner: SQL): SQL => sql`${captures.ownerId} is not distinct from ${owner}`;
+const KEY_TYPES = { id: 'uuid', owner: 'uuid' } as const;
+type Where = (key: Record<keyof typeof KEY_TYPES, SQLWrapper>) => SQL | undefined;
 
 function lookup(name: string, where: Where): (id: string) => Lookup {
-  const matching = (field: (name: 'id' | 'owner') => SQLWrapper): SQL | undefined =>
-    where(sql`${field('id')}::uuid`, sql`${field('owner')}::uuid`);
-  const read = sharedRead<'id' | 'owner', Capture>(`read_${name}`, (db, field) =>
-    db.select().from(captures).where(matching(field)),
+  const read = sharedRead(`read_${name}`, KEY_TYPES, (db, key) =>
+    db.select().from(captures).where(where(key)),
   );
+  const key = { id: sql.placeholder('id'), owner: sql.placeholder('owner') };
   const locked = prepared(`lock_${name}`, (db) =>
-    db.select().from(captures).where(matching(sql.placeholder)).for('update'),
+    db.select().from(captures).where(where(key)).for('update'),
   );
   return (id) => async (db, owner, lock) =>
     lock ? (await locked(db).execute({ id, owner }))[0] : read(db, { id, owner });
 }
 
-export const byCaptureId = lookup('capture', (id, owner) =>
-  and(eq(captures.ownerId, owner), eq(captures.captureId, id)),
-);
-export const byUploadId = lookup('upload', (id, owner) =>
-  and(or(eq(captures.uploadId, id), eq(captures.backupUploadId, id)), isOwn(owner)),
-);
-export const byRelayKey = lookup('relay_item', (id, owner) =>
-  and(eq(captures.relayKey, id), isOwn(owner)),
-);
-const byContentId = lookup('content', (id, owner) => and(eq(captures.contentId, id), isOwn(owner)));
+function ownWithIdIn(...columns: Column[]): Where {
+  return ({ id, owner }) =>
+    and(or(...columns.map((column) => eq(column, id))), belongsTo(captures, owner));
+}
+
+export const byCaptureId = lookup('capture', ownWithIdIn(captures.captureId));
+export const byUploadId = lookup('upload', ownWithIdIn(captures.uploadId, captures.backupUploadId));
+export const byRelayKey = lookup('relay_item', ownWithIdIn(captures.relayKey));
+const byContentId = lookup('content', ownWithIdIn(captures.contentId));
 
 export function lockByRelayKeys(tx: Queries, ownerId: string, keys: string[]): Promise<Capture[]> {
   return tx
     .select()
     .from(captures)
-    .where(and(inArray(captures.relayKey, keys), isOwn(sql`${ownerId}`)))
+    .where(and(inArray(captures.relayKey, keys), belongsTo(captures, ownerId)))
     .for('update');
 }
 

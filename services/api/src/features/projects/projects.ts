@@ -1,6 +1,6 @@
 import type { Project } from '@sitecairn/contracts';
 import { and, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
-import { prepared, type Queries } from '../../db/database';
+import { belongsTo, prepared, type Queries } from '../../db/database';
 import { captures, type ProjectRow, projects } from '../../db/schema';
 import { Refusal } from '../../refusal';
 import type { Storage } from '../../storage';
@@ -36,7 +36,7 @@ const ownProjects = prepared('own_projects', (db) =>
     .from(projects)
     .where(
       and(
-        eq(projects.ownerId, sql.placeholder('ownerId')),
+        belongsTo(projects, sql.placeholder('ownerId')),
         sql`${projects.id} = any(${sql.placeholder('ids')})`,
       ),
     ),

@@ -58,7 +58,7 @@ const recordBlob = prepared('record_blob', (db) => {
     .update(captures)
     .set({ missing: sql`missing - fresh`, touchedAt: sql`${placeholder('now')}` })
     .from(target)
-    .where(eq(captures.contentId, target.contentId))
+    .where(eq(captures.contentId, placeholder('contentId')))
     .returning({ missing: captures.missing, usedWhole: sql<boolean>`fresh = ${offered}` });
 });
 
