@@ -14,37 +14,39 @@ const disk = wrap<Disk>(new DiskWorker());
 
 /** A store in one folder of the origin's private file system. */
 export async function openFileStore(root: string): Promise<BrowserFiles> {
-  const at = (path: string): string => `${root}/${path}`;
+  // A browser takes a while to open a store of many files. As on a phone, the launch does not wait.
+  const opened = disk.makeFolder(root);
+  const at = (path: string): Promise<string> => opened.then(() => `${root}/${path}`);
   const readBody = async (path: string, start: number, end: number): Promise<Blob> =>
-    (await disk.open(at(path))).slice(start, end);
-  await Promise.all([disk.makeFolder(root), serveFiles()]);
+    (await disk.open(await at(path))).slice(start, end);
+  await serveFiles();
 
   return {
     readBody,
     read: async (path, start, end) =>
       new Uint8Array(await (await readBody(path, start, end)).arrayBuffer()),
-    open: (path) => disk.open(at(path)),
-    makeFolder: (path) => disk.makeFolder(at(path)),
-    list: (folder) => disk.list(at(folder)),
-    stat: (path) => disk.stat(at(path)),
-    readText: (path) => disk.readText(at(path)),
-    append: (path, bytes) => disk.append(at(path), bytes),
-    appendText: (path, text) => disk.appendText(at(path), text),
-    flush: (path) => disk.flush(at(path)),
-    truncate: (path, sizeBytes) => disk.truncate(at(path), sizeBytes),
-    move: (from, to) => disk.move(at(from), at(to)),
-    remove: (path) => disk.remove(at(path)),
-    sha256: (path) => disk.sha256(at(path)),
+    open: async (path) => disk.open(await at(path)),
+    makeFolder: async (path) => disk.makeFolder(await at(path)),
+    list: async (folder) => disk.list(await at(folder)),
+    stat: async (path) => disk.stat(await at(path)),
+    readText: async (path) => disk.readText(await at(path)),
+    append: async (path, bytes) => disk.append(await at(path), bytes),
+    appendText: async (path, text) => disk.appendText(await at(path), text),
+    flush: async (path) => disk.flush(await at(path)),
+    truncate: async (path, sizeBytes) => disk.truncate(await at(path), sizeBytes),
+    move: async (from, to) => disk.move(await at(from), await at(to)),
+    remove: async (path) => disk.remove(await at(path)),
+    sha256: async (path) => disk.sha256(await at(path)),
     uriOf: (path) =>
-      location.origin + FILES_URL + at(path).split('/').map(encodeURIComponent).join('/'),
+      location.origin + FILES_URL + `${root}/${path}`.split('/').map(encodeURIComponent).join('/'),
     async write(path, bytes) {
       // Outside the store, under a name that the next try uses again.
-      const draft = encodeURIComponent(at(path));
+      const draft = encodeURIComponent(await at(path));
       await navigator.locks.request(draft, async () => {
         await disk.remove(draft);
         await disk.append(draft, bytes);
-        await disk.remove(at(path));
-        await disk.move(draft, at(path));
+        await disk.remove(await at(path));
+        await disk.move(draft, await at(path));
       });
     },
     async freeBytes() {
